@@ -1,0 +1,12 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/out'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
+  testTimeout: 60_000,
+  transform: {'^.+\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|uuid))',
+  ],
+};
