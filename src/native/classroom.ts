@@ -1,0 +1,5 @@
+import type {ClassroomServices} from '../services/classroom';
+
+export function phoneClassroom(): ClassroomServices {
+  return {};
+}

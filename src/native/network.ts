@@ -1,0 +1,5 @@
+import type {NetworkServices} from '../services/network';
+
+export function phoneNetwork(): NetworkServices {
+  return {};
+}
