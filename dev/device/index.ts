@@ -35,6 +35,7 @@ export function previewDevice(device: string): DeviceServices {
         svg.toDataURL(resolve, {width: pixels, height: pixels}),
       ),
     playSound,
+    canVibrate: true,
     vibrate: () => {},
     keepAwake: () => {},
     languages: () => [...navigator.languages],

@@ -3,16 +3,24 @@ import type {StyleProp, View, ViewStyle} from 'react-native';
 import type Svg from 'react-native-svg';
 import type {Files, Sharing} from './files';
 
-export type SoundName =
-  | 'tap'
-  | 'right'
-  | 'miss'
-  | 'turn'
-  | 'gift'
-  | 'badge'
-  | 'solved'
-  /** The seven pieces climb a scale. */
-  | `snap${1 | 2 | 3 | 4 | 5 | 6 | 7}`;
+export const SOUND_NAMES = [
+  'tap',
+  'right',
+  'miss',
+  'turn',
+  'gift',
+  'badge',
+  'solved',
+  // The seven pieces climb a scale.
+  'snap1',
+  'snap2',
+  'snap3',
+  'snap4',
+  'snap5',
+  'snap6',
+  'snap7',
+] as const;
+export type SoundName = (typeof SOUND_NAMES)[number];
 
 export type HapticName = 'tick' | 'snap' | 'success';
 
@@ -51,6 +59,8 @@ export interface DeviceServices {
   /** A transparent PNG, `pixels` on each side, as base64. */
   capture(drawing: Drawing, pixels: number): Promise<string>;
   playSound(name: SoundName): void;
+  /** Most tablets have no motor. */
+  canVibrate: boolean;
   vibrate(name: HapticName): void;
   keepAwake(on: boolean): void;
   /** The user's language tags, the preferred one first. */
