@@ -1,4 +1,4 @@
-import type {Placement} from '../types/tangram';
+import type {PieceKind, Placement} from '../types/tangram';
 import {centroidOf, type Point} from './pieces';
 
 /** A piece and the way it faces, wherever it lies. */
@@ -40,6 +40,20 @@ export function looksTheSame(a: Pose, b: Pose): boolean {
   const first = plainPose(a);
   const second = plainPose(b);
   return first.rotation === second.rotation && first.flipped === second.flipped;
+}
+
+/** One pose for each way that a piece can look. */
+export function posesOf(piece: PieceKind): Pose[] {
+  const poses = [false, true].flatMap(flipped =>
+    Array.from({length: 360 / TURN_STEP}, (_, turns) => ({
+      piece,
+      rotation: turns * TURN_STEP,
+      flipped,
+    })),
+  );
+  return poses.filter(
+    pose => poses.find(other => looksTheSame(other, pose)) === pose,
+  );
 }
 
 /** Whether two placements cover the same ground, however each is written. */
