@@ -1,0 +1,117 @@
+import {RECENT_GAMES} from '../config/progress';
+import {paceOf, remember} from '../questions';
+import type {GameRecord} from '../types/game';
+import type {QuestionLog} from '../types/question';
+import {withBadges} from './badges';
+import {dayOf, practiceOn, withDay} from './days';
+import type {ProgressSummary, RecentGame} from './summary';
+import {withAnswer} from './tally';
+
+function withGameAnswer(
+  games: readonly RecentGame[],
+  log: QuestionLog,
+): RecentGame[] {
+  const known = games.find(({gameId}) => gameId === log.gameId);
+  const before: RecentGame = known ?? {
+    gameId: log.gameId,
+    at: log.at,
+    skills: {},
+    slow: 0,
+  };
+  const after = {
+    ...before,
+    skills: {
+      ...before.skills,
+      [log.skill]: withAnswer(before.skills[log.skill], log.correct),
+    },
+    slow: before.slow + Number(paceOf(log) === 'slow'),
+  };
+  return known
+    ? games.map(game => (game === known ? after : game))
+    : [...games, after].slice(-RECENT_GAMES);
+}
+
+/** Adds the newest answer. Fold its game's record after it. */
+export function foldLog(
+  {totals, learning}: ProgressSummary,
+  log: QuestionLog,
+): ProgressSummary {
+  const day = dayOf(log.at);
+  const practice = {day, ...withAnswer(practiceOn(learning, day), log.correct)};
+  const run = log.correct ? learning.run + 1 : 0;
+  return withBadges(
+    {
+      totals: {...totals, lastDay: {day, answered: practice.answered}},
+      learning: {
+        ...learning,
+        ...withDay(learning, practice),
+        memory: remember(learning.memory, log),
+        recentGames: withGameAnswer(learning.recentGames, log),
+        run,
+        bestRun: Math.max(learning.bestRun, run),
+      },
+    },
+    log.gameId,
+  );
+}
+
+/** What one version of a game adds to the counts. */
+function contribution(record: GameRecord | undefined) {
+  const {
+    score = 0,
+    correct = 0,
+    wrong = 0,
+    solved = false,
+  } = record?.participant ?? {};
+  const played = correct + wrong > 0 || solved;
+  return {
+    score,
+    correct,
+    answered: correct + wrong,
+    games: Number(played),
+    solved: Number(solved),
+    together: Number(played && record?.game.mode !== 'solo'),
+  };
+}
+
+/**
+ * Puts `record` in the place of its `previous` version, if it had one. Lifetime
+ * counts come from games and not from logs, which a backup may leave out.
+ */
+export function foldGame(
+  {totals, learning}: ProgressSummary,
+  record: GameRecord,
+  previous?: GameRecord,
+): ProgressSummary {
+  const [now, before] = [contribution(record), contribution(previous)];
+  const moved = (total: number, count: keyof typeof now) =>
+    Math.max(0, total + now[count] - before[count]);
+  const {id, tangramId, activityId} = record.game;
+  const isNewFigure =
+    record.participant.solved && !learning.solvedFigures.includes(tangramId);
+  return withBadges(
+    {
+      totals: {
+        ...totals,
+        score: moved(totals.score, 'score'),
+        answered: moved(totals.answered, 'answered'),
+        correct: moved(totals.correct, 'correct'),
+        games: moved(totals.games, 'games'),
+        solved: moved(totals.solved, 'solved'),
+      },
+      learning: {
+        ...learning,
+        gamesTogether: moved(learning.gamesTogether, 'together'),
+        solvedFigures: isNewFigure
+          ? [...learning.solvedFigures, tangramId]
+          : learning.solvedFigures,
+        recentGames: activityId
+          ? learning.recentGames.map(game =>
+              game.gameId === id ? {...game, assigned: true} : game,
+            )
+          : learning.recentGames,
+      },
+    },
+    id,
+  );
+}
