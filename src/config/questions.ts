@@ -31,7 +31,7 @@ export const FAR_OPTION_ODDS = 0.1;
 export const RESTING_QUESTIONS = 2;
 
 /** Questions before a shaky fact is due, by right answers since its miss. */
-export const REVIEW_GAPS = [RESTING_QUESTIONS, 6, 12, 24];
+export const REVIEW_GAPS = [RESTING_QUESTIONS, 6, 12, 24, 60, 150];
 
 /** How often a due fact is asked. The rest is left for the whole band. */
 export const REVIEW_CHANCE = {firstMiss: 0.9, missed: 0.6, slow: 0.15};

@@ -29,3 +29,4 @@ export {
   TotalsSchema,
 } from './summary';
 export {accuracyOf, sumTallies} from './tally';
+export {type LevelChange, type StepSuggestion, suggestStep} from './suggestion';

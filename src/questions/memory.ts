@@ -86,15 +86,16 @@ function reviewed(
       };
 }
 
-/** Over the limit, the least missed fact goes; of equals, the stalest. */
+/**
+ * Over the limit, the stalest slow fact goes, or else the stalest miss, so
+ * facts left from an earlier level cannot crowd out today's.
+ */
 function bounded(shaky: ShakyFact[]): ShakyFact[] {
   if (shaky.length <= SHAKY_FACT_LIMIT) {
     return shaky;
   }
-  // A miss that has only just happened must get its turn to come back.
-  const leaving = shaky
-    .slice(shaky[0].misses > 0 ? 1 : 0)
-    .reduce((least, fact) => (fact.misses <= least.misses ? fact : least));
+  const leaving =
+    shaky.filter(({misses}) => misses === 0).pop() ?? shaky[shaky.length - 1];
   return shaky.filter(fact => fact !== leaving);
 }
 
