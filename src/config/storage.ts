@@ -1,0 +1,56 @@
+/** Raise it when an older app could no longer read a row, file or record. */
+export const FORMAT_VERSION = 1;
+
+/** SQLite binds at most 999 values in one statement on older Android. */
+export const KEYS_PER_CALL = 900;
+
+/** A game can run to any length, but an answer rewrites one page of it. */
+export const LOGS_PER_PAGE = 50;
+
+/** Enough that two players' answers never read the disk. */
+export const CACHED_ROWS = 64;
+
+export const GAMES_PER_PAGE = 20;
+
+/** Long jobs take the store for this many rows at a time, then let play in. */
+export const ROWS_PER_TURN = 20;
+
+/** Records in one push to the cloud store, and in one merge. */
+export const RECORDS_PER_BATCH = 200;
+
+/** Past this, the outbox names whole players instead of their rows. */
+export const OUTBOX_LIMIT = 1000;
+
+export interface BackOff {
+  firstMs: number;
+  longestMs: number;
+}
+
+/** Quick, because unsaved answers are lost if the app closes meanwhile. */
+export const SAVE_RETRY: BackOff = {firstMs: 100, longestMs: 5_000};
+
+export const SYNC_RETRY: BackOff = {firstMs: 2_000, longestMs: 300_000};
+
+/** Gathers a burst of changes into one push. */
+export const SYNC_AFTER_CHANGE_MS = 2_000;
+
+/** About the time a pupil takes to move to another tablet. */
+export const SYNC_POLL_MS = 20_000;
+
+/** Android drops an app's whole backup above 25 MB. */
+export const SNAPSHOT_MAX_BYTES = 19_000_000;
+
+/** With no save for this long, nobody is in the middle of a question. */
+export const SNAPSHOT_QUIET_MS = 20_000;
+
+/** A family's snapshot is renewed within minutes, a full one in five hours. */
+export const SNAPSHOT_REST_MS_PER_BYTE = 1;
+
+/** Six school years of a class of 30. A backup is held in memory to restore. */
+export const BACKUP_MAX_BYTES = 150_000_000;
+
+/** No record comes near this, and Android cannot read a row over 2 MB. */
+export const BACKUP_LINE_MAX_LENGTH = 500_000;
+
+/** Every profile and team is read at start-up. */
+export const BACKUP_MAX_PEOPLE = 2_000;
