@@ -14,6 +14,8 @@ export const COLORS = {
   glass: 'rgba(16, 10, 48, 0.55)',
   glassEdge: 'rgba(255, 255, 255, 0.2)',
   night: '#140E38',
+  /** The launch screen's colour. */
+  dusk: '#2B1B72',
   scrim: 'rgba(10, 6, 32, 0.72)',
   sun: '#FFC83D',
   mint: '#5FE0A8',

@@ -1,0 +1,26 @@
+import {defineConfig} from '@playwright/test';
+import {launchOptions, PORT} from './test/e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: 'out/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 180_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: {width: 360, height: 640},
+    hasTouch: true,
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions,
+  },
+  webServer: {
+    command: `npm run -s preview:build && npm run -s preview:serve -- --port ${PORT} --strictPort`,
+    url: `http://127.0.0.1:${PORT}`,
+    timeout: 180_000,
+  },
+});

@@ -1,0 +1,5 @@
+import type {ScreensFor} from '../layout/screenTypes';
+
+export type BackupRoutes = {Backup: undefined};
+
+export const backupScreens: ScreensFor<BackupRoutes> = {};

@@ -1,0 +1,94 @@
+import {useMemo, type ReactElement} from 'react';
+import {StyleSheet, type ViewProps} from 'react-native';
+import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {PRESS_SLOP, PRESS_SPRING, SLOW_PRESS_MS} from '../../config/touch';
+import {TOUCH_SIZE} from '../../config/tokens';
+import {useCues} from '../../hooks/useCues';
+import {useSteadyCallback} from '../../hooks/useSteadyCallback';
+import {activationProps} from './activation';
+
+export interface SpringyProps extends ViewProps {
+  /** What a screen reader says. */
+  label: string;
+  onPress(): void;
+  disabled?: boolean;
+  /** For a press that makes a sound of its own. */
+  silent?: boolean;
+  /** Set inside a list that scrolls sideways. */
+  sideways?: boolean;
+}
+
+/**
+ * Everything that is pressed. It is built on a tap gesture because React
+ * Native has one touch responder, which two children cannot share.
+ */
+export function Springy({
+  label,
+  onPress,
+  disabled = false,
+  silent,
+  sideways,
+  role = 'button',
+  style,
+  ...rest
+}: SpringyProps): ReactElement {
+  const cues = useCues();
+  const scale = useSharedValue(1);
+  const press = useSteadyCallback(() => {
+    if (disabled) {
+      return;
+    }
+    onPress();
+    if (!silent) {
+      cues.sound('tap');
+    }
+  });
+  const tap = useTapGesture(
+    useMemo(
+      () => ({
+        enabled: !disabled,
+        maxDuration: SLOW_PRESS_MS,
+        maxDistance: PRESS_SLOP,
+        onBegin: () => {
+          'worklet';
+          scale.value = 0.94;
+        },
+        onActivate: () => {
+          'worklet';
+          scheduleOnRN(press);
+        },
+        onFinalize: () => {
+          'worklet';
+          scale.value = withSpring(1, PRESS_SPRING);
+        },
+      }),
+      [disabled, press, scale],
+    ),
+  );
+  const squash = useAnimatedStyle(() => ({transform: [{scale: scale.value}]}));
+  return (
+    <GestureDetector
+      gesture={tap}
+      touchAction={sideways ? 'manipulation' : 'pan-y'}>
+      <Animated.View
+        {...activationProps(press)}
+        role={role}
+        aria-label={label}
+        aria-disabled={disabled}
+        {...rest}
+        style={[styles.target, style, disabled && styles.disabled, squash]}
+      />
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, cursor: 'pointer'},
+  disabled: {opacity: 0.45, cursor: 'auto'},
+});

@@ -1,0 +1,110 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type {ReactElement, ReactNode, Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {SPACE} from '../../config/tokens';
+import {useSafePadding} from '../../hooks/useSafePadding';
+import {useScene} from '../../hooks/useScene';
+import type {SceneId} from '../../types/profile';
+import {RoundButton} from '../common/RoundButton';
+import {Words} from '../common/Words';
+import {useScreens} from './navigation';
+
+export const PAGE_GUTTER = SPACE.lg;
+export const PAGE_MAX_WIDTH = 1120;
+
+interface PageProps {
+  title: string;
+  /** The player's own scene, where the screen is theirs. */
+  scene?: SceneId;
+  /** Buttons at the end of the title bar. */
+  actions?: ReactNode;
+  /** The main action, kept in view below the content. */
+  footer?: ReactNode;
+  /** One readable column, even on a tablet. */
+  narrow?: boolean;
+  /** For content that brings its own list: no scrolling and no gutter. */
+  fixed?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  onBack?(): void;
+  children: ReactNode;
+}
+
+/** The frame of a screen: a way back, a title, content, and a footer. */
+export function Page({
+  title,
+  scene,
+  actions,
+  footer,
+  narrow,
+  fixed,
+  scrollRef,
+  onBack,
+  children,
+}: PageProps): ReactElement {
+  const {t} = useTranslation();
+  const screens = useScreens();
+  const safePadding = useSafePadding();
+  useScene(scene);
+  const column = [styles.column, narrow && styles.narrow];
+  return (
+    <View style={[styles.fill, safePadding]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.column, styles.bar]}>
+          <RoundButton
+            icon={ArrowLeft}
+            label={t('common.back')}
+            onPress={onBack ?? screens.goBack}
+          />
+          <Words
+            variant="title"
+            role="heading"
+            numberOfLines={2}
+            style={styles.fill}>
+            {title}
+          </Words>
+          {actions}
+        </View>
+        {fixed ? (
+          <View style={[styles.fill, column]}>{children}</View>
+        ) : (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content]}>
+            {children}
+          </ScrollView>
+        )}
+        {footer ? (
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  column: {width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center'},
+  narrow: {maxWidth: 640},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: PAGE_GUTTER,
+    paddingVertical: SPACE.sm,
+  },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.lg,
+    padding: PAGE_GUTTER,
+    paddingTop: SPACE.sm,
+  },
+  footer: {
+    maxWidth: 520,
+    gap: SPACE.sm,
+    paddingHorizontal: PAGE_GUTTER,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+  },
+});

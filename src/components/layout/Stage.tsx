@@ -1,0 +1,27 @@
+import {memo, useState, type ReactElement} from 'react';
+import {DEFAULT_SCENE, SceneContext} from '../../hooks/useScene';
+import {ClassroomProvider} from '../adults/ClassroomProvider';
+import {StickerPress} from '../rewards/StickerPress';
+import {Backdrop} from '../scenery/Backdrop';
+import {ScreenStack} from './ScreenStack';
+
+const Screens = memo(function ScreensInClass(): ReactElement {
+  return (
+    <ClassroomProvider>
+      <ScreenStack />
+    </ClassroomProvider>
+  );
+});
+
+/** The scene, and the screens in front of it. */
+export function Stage(): ReactElement {
+  const [scene, showScene] = useState(DEFAULT_SCENE);
+  return (
+    <StickerPress>
+      <Backdrop scene={scene} />
+      <SceneContext value={showScene}>
+        <Screens />
+      </SceneContext>
+    </StickerPress>
+  );
+}

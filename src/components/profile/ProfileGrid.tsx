@@ -1,0 +1,64 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../../config/tokens';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {useSteadyCallback} from '../../hooks/useSteadyCallback';
+import type {Profile} from '../../types/profile';
+import {PAGE_GUTTER, PAGE_MAX_WIDTH} from '../layout/Page';
+import {ProfileTile} from './ProfileTile';
+
+interface ProfileGridProps {
+  profiles: readonly Profile[];
+  /** Turns the tiles into checkboxes. */
+  chosenIds?: readonly string[];
+  /** A line under a name. */
+  renderDetail?(profile: Profile): ReactNode;
+  onPress(profile: Profile): void;
+}
+
+/** Up to this many profiles are a family, and get large tiles. */
+export const FAMILY_SIZE = 4;
+
+export function ProfileGrid({
+  profiles,
+  chosenIds,
+  renderDetail,
+  onPress,
+}: ProfileGridProps): ReactElement {
+  const screen = useScreenSize();
+  // Right for a full page, which spares Home a second layout.
+  const [width, setWidth] = useState(
+    Math.min(screen.width, PAGE_MAX_WIDTH) - 2 * PAGE_GUTTER,
+  );
+  const press = useSteadyCallback(onPress);
+  const leastTile =
+    (profiles.length <= FAMILY_SIZE ? 128 : 88) * (screen.tablet ? 1.3 : 1);
+  const columns = Math.max(
+    1,
+    Math.floor((width + SPACE.sm) / (leastTile + SPACE.sm)),
+  );
+  const tileWidth = Math.floor((width + SPACE.sm) / columns - SPACE.sm);
+  return (
+    <View
+      style={[styles.grid, profiles.length < columns && styles.centered]}
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.width > 0 && setWidth(layout.width)
+      }>
+      {profiles.map(profile => (
+        <ProfileTile
+          key={profile.id}
+          profile={profile}
+          width={tileWidth}
+          chosen={chosenIds?.includes(profile.id)}
+          renderDetail={renderDetail}
+          onPress={press}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
+  centered: {justifyContent: 'center'},
+});

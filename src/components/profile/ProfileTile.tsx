@@ -1,0 +1,62 @@
+import {memo, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {RADIUS, SPACE} from '../../config/tokens';
+import type {Profile} from '../../types/profile';
+import {ChosenMark} from '../common/ChosenMark';
+import {Springy} from '../common/Springy';
+import {useTone} from '../common/tones';
+import {Words} from '../common/Words';
+import {Portrait} from './Portrait';
+
+interface ProfileTileProps {
+  profile: Profile;
+  width: number;
+  chosen?: boolean;
+  renderDetail?(profile: Profile): ReactNode;
+  onPress(profile: Profile): void;
+}
+
+export const ProfileTile = memo(function Tile({
+  profile,
+  width,
+  chosen,
+  renderDetail,
+  onPress,
+}: ProfileTileProps): ReactElement {
+  const {face, ink} = useTone(chosen ? 'lilac' : 'quiet');
+  return (
+    <Springy
+      label={profile.name}
+      role={chosen === undefined ? 'button' : 'checkbox'}
+      aria-checked={chosen}
+      onPress={() => onPress(profile)}
+      style={[styles.tile, face, {width}]}>
+      <Portrait
+        avatar={profile.avatar}
+        size={Math.min(128, Math.round(width * 0.6))}
+      />
+      <Words
+        variant={width > 130 ? 'heading' : 'strong'}
+        color={ink}
+        centered
+        numberOfLines={2}
+        style={styles.name}>
+        {profile.name}
+      </Words>
+      {renderDetail?.(profile)}
+      {chosen && <ChosenMark />}
+    </Springy>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.lg,
+  },
+  name: {maxWidth: '100%', marginTop: 2},
+});
