@@ -1,0 +1,91 @@
+import {useEffect, useRef, useState} from 'react';
+import {
+  blankValue,
+  emptyMemory,
+  nextQuestion,
+  type QuestionSettings,
+} from '../questions';
+import {hasteAfter, pauseAfter} from '../questions/pauses';
+import type {Question, QuestionLog} from '../types/question';
+import {newId} from '../utils/ids';
+import type {Stopwatch} from '../utils/stopwatch';
+import {useAppStore} from './useAppStore';
+import {useForeground} from './useForeground';
+import {useSteadyCallback} from './useSteadyCallback';
+
+interface TurnOptions {
+  gameId: string;
+  profileId: string;
+  settings: QuestionSettings;
+  /** Times the thinking. It runs only while the question can be seen. */
+  clock: Stopwatch;
+  inView: boolean;
+  /** Added to the pause after a miss. */
+  extraMissMs: number;
+  onAnswer(log: QuestionLog): void;
+}
+
+export interface Turn {
+  question: Question;
+  /** Set from the answer until the next question. */
+  result?: {given: number; correct: boolean; haste: number};
+}
+
+/** Asks, takes one answer, shows the result for a while, and asks again. */
+export function useQuestionTurn({
+  gameId,
+  profileId,
+  settings,
+  clock,
+  inView,
+  extraMissMs,
+  onAnswer,
+}: TurnOptions): Turn & {answer(given: number): void} {
+  const store = useAppStore();
+  const foreground = useForeground();
+  const draw = (): Turn => {
+    const player = store.state.getState().players[profileId];
+    const memory = player?.summary.learning.memory ?? emptyMemory;
+    return {question: nextQuestion(settings, memory, Math.random)};
+  };
+  const [{question, result}, setTurn] = useState(draw);
+  const askNext = useSteadyCallback(() => setTurn(draw()));
+  // Not state: the second tap of a double tap can come before a render.
+  const last = useRef<{question?: Question; haste: number}>({haste: 0});
+
+  useEffect(() => clock.reset(), [clock, question]);
+  useEffect(() => clock.run(inView && foreground), [clock, inView, foreground]);
+  useEffect(() => {
+    if (result && foreground) {
+      const {correct, haste} = result;
+      const pause = pauseAfter(correct, haste) + (correct ? 0 : extraMissMs);
+      const timer = setTimeout(askNext, pause);
+      return () => clearTimeout(timer);
+    }
+  }, [result, foreground, extraMissMs, askNext]);
+
+  const answer = useSteadyCallback((given: number) => {
+    if (last.current.question === question) {
+      return;
+    }
+    const correct = given === blankValue(question);
+    const at = new Date().toISOString();
+    const log = {
+      ...question,
+      id: newId(),
+      gameId,
+      profileId,
+      given,
+      correct,
+      ms: clock.read(),
+      at,
+      updatedAt: at,
+    };
+    const haste = hasteAfter(last.current.haste, log);
+    last.current = {question, haste};
+    setTurn({question, result: {given, correct, haste}});
+    onAnswer(log);
+  });
+
+  return {question, result, answer};
+}
