@@ -52,3 +52,6 @@ export const SLOW_MS = 6000;
 /** Allowed on top for each key of the pad, and each digit of a large fact. */
 export const KEY_PRESS_MS = 600;
 export const LARGE_DIGIT_MS = 1500;
+
+/** Three frames of ten: more would be too small to count on a phone. */
+export const MOST_COUNTERS = 30;
