@@ -7,11 +7,12 @@ export interface Stopwatch {
   read(): number;
 }
 
-/** A stopped watch at zero. `now` must never run backwards. */
+/** A stopped watch at zero. `now` is like `Date.now`, which can be set back. */
 export function createStopwatch(now: () => number): Stopwatch {
   let banked = 0;
   let since: number | undefined;
-  const elapsed = () => banked + (since === undefined ? 0 : now() - since);
+  const elapsed = () =>
+    banked + (since === undefined ? 0 : Math.max(0, now() - since));
   return {
     run(running) {
       banked = elapsed();
