@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import type {Intent} from './actions';
+import type {GameAction, Intent} from './actions';
 import {reduceGame} from './reducer';
 import type {GameState} from './state';
 
@@ -15,8 +15,13 @@ export interface Match {
   send(intent: Intent): void;
 }
 
-/** A solo or split-screen game. `now` is like `Date.now`. */
-export function localMatch(initial: GameState, now: () => number): Match {
+/** The device that runs the rules may also say who has come and gone. */
+export interface LocalMatch extends Match {
+  send(action: GameAction): void;
+}
+
+/** A game whose rules run on this device. `now` is like `Date.now`. */
+export function localMatch(initial: GameState, now: () => number): LocalMatch {
   const {getState, setState, subscribe} = createStore(() => initial);
   return {
     profileIds: initial.players.map(({profileId}) => profileId),

@@ -1,7 +1,7 @@
 import {findTangram} from '../config/catalogue';
 import {GIFTS_LISTED} from '../config/scoring';
 import {slotFilledBy} from '../tangram';
-import type {Placement} from '../types/tangram';
+import type {HeldPiece, PieceKind, Placement} from '../types/tangram';
 import {subjectOf} from './actions';
 import type {Earn, End, Finish, GameAction, GivePiece, Place} from './actions';
 import {neededBy, nextAward, receiversFor, withoutSurplus} from './needs';
@@ -50,7 +50,8 @@ function earn(state: GameState, player: Player, action: Earn): GameState {
     ...player,
     correct: player.correct + (action.correct ? 1 : 0),
     wrong: player.wrong + (action.correct ? 0 : 1),
-    answerMs: player.answerMs + action.ms,
+    // One guest's wild figure must not spoil the state for all the others.
+    answerMs: Math.min(player.answerMs + action.ms, Number.MAX_SAFE_INTEGER),
   };
   const piece =
     neededBy(state, profileId).find(kind => kind === action.piece) ??
@@ -70,9 +71,9 @@ function earn(state: GameState, player: Player, action: Earn): GameState {
 function place(state: GameState, player: Player, action: Place): GameState {
   const {profileId, pieceId, placement} = action;
   const board = boardOf(state, profileId);
-  const piece = player.held.find(({id}) => id === pieceId);
+  const piece = pieceInHand(player, placement.piece, pieceId);
   const placed = laid(state, board.placed, placement);
-  if (isOver(state) || piece?.piece !== placement.piece || !placed) {
+  if (isOver(state) || !piece || !placed) {
     return state;
   }
   const moved = withPlayers(withBoard(state, {...board, placed}), {
@@ -104,11 +105,11 @@ function give(
   {from, to, piece, pieceId}: GivePiece,
   at: string,
 ): GameState {
-  const gift = giver.held.find(({id}) => id === pieceId);
+  const gift = pieceInHand(giver, piece, pieceId);
   const receiver = receiversFor(state, from, piece).find(
     ({profileId}) => profileId === to,
   );
-  if (isOver(state) || gift?.piece !== piece || !receiver) {
+  if (isOver(state) || !gift || !receiver) {
     return state;
   }
   return {
@@ -156,6 +157,19 @@ function endIfAllSolved(state: GameState, at: string): GameState {
   return contestants(state).every(({profileId}) => hasSolved(state, profileId))
     ? end(state, {type: 'end'}, at)
     : state;
+}
+
+/**
+ * The piece named, or else its twin. After a clash the host may have awarded
+ * a guest's pieces in another order, and the moves that follow still stand.
+ */
+function pieceInHand(
+  player: Player,
+  kind: PieceKind,
+  pieceId: string,
+): HeldPiece | undefined {
+  const alike = player.held.filter(({piece}) => piece === kind);
+  return alike.find(({id}) => id === pieceId) ?? alike[0];
 }
 
 /** The pieces with one more among them, or nothing if it may not stand. */

@@ -1,0 +1,114 @@
+import * as v from 'valibot';
+import {PLAYERS_PER_GAME} from '../config/limits';
+import {GameTeamSchema, SeatSchema, type GameTeam} from '../game/state';
+import {KeySchema} from '../types/fields';
+import type {Profile, Team} from '../types/profile';
+import {RoomSignSchema} from './rooms';
+
+/** All that a device tells a host about a child. */
+export const EntrantSchema = v.object({
+  ...v.pick(SeatSchema, ['profileId', 'name', 'avatar']).entries,
+  team: v.optional(GameTeamSchema),
+});
+export type Entrant = v.InferOutput<typeof EntrantSchema>;
+
+const LobbySeatSchema = v.object({
+  ...SeatSchema.entries,
+  connected: v.boolean(),
+});
+export type LobbySeat = v.InferOutput<typeof LobbySeatSchema>;
+
+const LobbyTeamSchema = v.object({
+  ...GameTeamSchema.entries,
+  /** Came with a player, and so goes once it has none. */
+  brought: v.optional(v.boolean()),
+});
+
+export const LobbySchema = v.object({
+  sign: RoomSignSchema,
+  mode: v.picklist(['race', 'teamCoop']),
+  tangramId: KeySchema,
+  teams: v.pipe(v.array(LobbyTeamSchema), v.maxLength(2 * PLAYERS_PER_GAME)),
+  seats: v.pipe(v.array(LobbySeatSchema), v.maxLength(PLAYERS_PER_GAME)),
+});
+export type Lobby = v.InferOutput<typeof LobbySchema>;
+
+export function entrantOf(profile: Profile, teams: readonly Team[]): Entrant {
+  const team = teams.find(({id}) => id === profile.teamId);
+  // Parsing strips every field that the schema does not name.
+  return v.parse(EntrantSchema, {...profile, profileId: profile.id, team});
+}
+
+export function membersOf(lobby: Lobby, teamId: string): LobbySeat[] {
+  return lobby.seats.filter(seat => seat.teamId === teamId);
+}
+
+/** "Owls" made on two tablets has two ids, and is still one team. */
+function isSameTeam(a: GameTeam, b: GameTeam): boolean {
+  const plain = (name: string) => name.normalize('NFKC').trim().toLowerCase();
+  return a.id === b.id || plain(a.name) === plain(b.name);
+}
+
+/** The smallest team in play, or a new one while there is no opponent. */
+function teamToEvenUp(lobby: Lobby): GameTeam {
+  const sizeOf = ({id}: GameTeam) => membersOf(lobby, id).length;
+  const inPlay = lobby.teams.filter(sizeOf);
+  return (inPlay.length < 2 ? lobby.teams : inPlay).reduce((smallest, team) =>
+    sizeOf(team) < sizeOf(smallest) ? team : smallest,
+  );
+}
+
+export function withEntrants(
+  lobby: Lobby,
+  deviceId: string,
+  entrants: readonly Entrant[],
+): Lobby {
+  return entrants.reduce((before, {team = teamToEvenUp(before), ...child}) => {
+    const known = before.teams.find(other => isSameTeam(other, team));
+    const teamId = (known ?? team).id;
+    return {
+      ...before,
+      teams: known ? before.teams : [...before.teams, {...team, brought: true}],
+      seats: [...before.seats, {...child, deviceId, teamId, connected: true}],
+    };
+  }, lobby);
+}
+
+export function withoutSeats(
+  lobby: Lobby,
+  profileIds: readonly string[],
+): Lobby {
+  const seats = lobby.seats.filter(
+    ({profileId}) => !profileIds.includes(profileId),
+  );
+  const teams = lobby.teams.filter(
+    ({id, brought}) => !brought || seats.some(({teamId}) => teamId === id),
+  );
+  return seats.length < lobby.seats.length ? {...lobby, seats, teams} : lobby;
+}
+
+export function withSeatChange(
+  lobby: Lobby,
+  profileIds: readonly string[],
+  change: Partial<Pick<LobbySeat, 'teamId' | 'connected'>>,
+): Lobby {
+  return {
+    ...lobby,
+    seats: lobby.seats.map(seat =>
+      profileIds.includes(seat.profileId) ? {...seat, ...change} : seat,
+    ),
+  };
+}
+
+/** As when one child's profile, copied to two tablets, joins from both. */
+export function hasRepeatedId({seats, teams}: Lobby): boolean {
+  const ids = [
+    ...seats.map(seat => seat.profileId),
+    ...teams.map(({id}) => id),
+  ];
+  return new Set(ids).size < ids.length;
+}
+
+export function canStart({seats}: Lobby): boolean {
+  return seats.filter(({connected}) => connected).length >= 2;
+}
