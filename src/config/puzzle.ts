@@ -7,3 +7,38 @@ export const SNAP_SHARE = 0.08;
  */
 export const EASY_RIM = 20;
 export const HARD_RIM = 16;
+
+/** Drops that fit nowhere, in a row, before the hint button lights up. */
+export const MISSES_BEFORE_HINT = 3;
+
+/** A board this size shows the smallest piece of the longest figure clearly. */
+export const ROOMY_BOARD = {width: 320, height: 216};
+
+/** In points. A finger rolls this far in a tap. */
+export const DRAG_START = 10;
+
+/** In points. A carried piece rides this far above the finger, to stay in view. */
+export const DRAG_LIFT = 44;
+
+/** A piece leaps to the finger quickly enough to feel held at once. */
+export const PICK_UP_MS = 110;
+
+/** Slow enough for the eye to follow a new piece from the question to the tray. */
+export const ARRIVAL_SPRING = {duration: 520, dampingRatio: 0.75};
+
+/** One small overshoot, like a tile clicking home. */
+export const SETTLE_SPRING = {duration: 240, dampingRatio: 0.65};
+
+export const DEPARTURE_MS = 380;
+export const SPARKLE_MS = 520;
+export const WIGGLE_BEAT_MS = 110;
+
+/** Half a breath of whatever asks to be looked at. */
+export const PULSE_MS = 520;
+
+/** A slow reader's time for one short sentence. */
+export const CAPTION_MS = 3200;
+
+/** The first game's hand: it waits for the piece to land, then drags slowly. */
+export const DEMO_DELAY_MS = 700;
+export const DEMO_MS = 2800;

@@ -4,12 +4,14 @@ import {distanceBetween, ROUNDING} from './poses';
 
 export type Edge = readonly [from: Point, to: Point];
 
+export function clockwiseCorners(placement: Placement): Point[] {
+  const corners = cornersOf(placement);
+  return placement.flipped ? corners.reverse() : corners;
+}
+
 /** Clockwise on the screen, so the piece is always on an edge's right. */
 export function edgesOf(placement: Placement): Edge[] {
-  const corners = cornersOf(placement);
-  if (placement.flipped) {
-    corners.reverse();
-  }
+  const corners = clockwiseCorners(placement);
   return corners.map((corner, index) => [
     corner,
     corners[(index + 1) % corners.length],

@@ -1,4 +1,4 @@
-import {edgesOf} from '../../tangram/outline';
+import {clockwiseCorners} from '../../tangram/outline';
 import type {Point} from '../../tangram/pieces';
 import type {Placement} from '../../types/tangram';
 
@@ -9,7 +9,5 @@ export function polygonPath(corners: readonly Point[]): string {
 
 /** The pieces as one SVG path. They all wind one way, so a fill has no seams. */
 export function piecesPath(placements: readonly Placement[]): string {
-  return placements
-    .map(placement => polygonPath(edgesOf(placement).map(([from]) => from)))
-    .join('');
+  return placements.map(clockwiseCorners).map(polygonPath).join('');
 }

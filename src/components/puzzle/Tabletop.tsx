@@ -1,0 +1,132 @@
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {useComfort} from '../../hooks/useComfort';
+import type {Size} from '../../hooks/useMeasuredSize';
+import {slotFor} from '../../tangram/hints';
+import {boundsOf, centroidOf} from '../../tangram/pieces';
+import {
+  offersHint,
+  selectedTile,
+  tileInHand,
+  type Table,
+} from '../../tangram/table';
+import type {HeldPiece, Tangram} from '../../types/tangram';
+import {Board} from './Board';
+import {Caption} from './Caption';
+import {DragDemo} from './DragDemo';
+import {Handles} from './Handles';
+import {layOutPuzzle, toScreen} from './layout';
+import {Marks} from './Marks';
+import {touchTargetsOf} from './spots';
+import {TileLayer} from './TileLayer';
+import {TOOL_NAMES, ToolButtons, type ToolName} from './ToolButtons';
+import {Tray} from './Tray';
+import {usePuzzleMoves} from './usePuzzleMoves';
+import type {LiveTable} from './useTable';
+import {useTileTouches} from './useTileTouches';
+import {adviceFor} from './wording';
+
+interface TabletopProps {
+  box: Size;
+  tangram: Tangram;
+  live: LiveTable;
+  placedCount: number;
+  outlined: boolean;
+  showDemo: boolean;
+  onGive?(piece: HeldPiece): void;
+}
+
+function suggestedTool(table: Table): ToolName | undefined {
+  if (table.correction) {
+    return table.correction === 'tap' ? undefined : table.correction;
+  }
+  return offersHint(table) ? 'hint' : undefined;
+}
+
+/** The puzzle, laid out in a box of known size. */
+export function Tabletop({
+  box,
+  tangram,
+  live,
+  placedCount,
+  outlined,
+  showDemo,
+  onGive,
+}: TabletopProps): ReactElement {
+  const {t} = useTranslation();
+  const {leftHanded} = useComfort();
+  const {table, guide} = live;
+  const {tiles, hint} = table;
+  const toolCount = TOOL_NAMES.length - (onGive ? 0 : 1);
+  const layout = useMemo(
+    () => layOutPuzzle(box, boundsOf(tangram.targets), {toolCount, leftHanded}),
+    [box, tangram, toolCount, leftHanded],
+  );
+
+  const hintedSlots = hint && hint.step > 1 ? [hint.slot] : [];
+  const drawn = outlined ? guide : hintedSlots;
+  const moves = usePuzzleMoves(live, {layout, drawn, onGive});
+  const targets = useMemo(() => touchTargetsOf(tiles, layout), [tiles, layout]);
+  const {gesture, grip} = useTileTouches(targets, moves.onTouch);
+
+  const inHand = tileInHand(table);
+  const demoSlot =
+    showDemo &&
+    inHand &&
+    tiles.every(({drops}) => drops === 0) &&
+    slotFor(inHand, guide);
+  const subject = hintedSlots.map(centroidOf)[0] ?? selectedTile(table)?.centre;
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={box}>
+          <Board
+            tangram={tangram}
+            layout={layout}
+            placedCount={placedCount}
+            outlines={outlined ? guide : undefined}
+            revealed={hint?.step === 3 ? hint.slot : undefined}
+          />
+          <Tray table={table} layout={layout} placedCount={placedCount} />
+          <Handles
+            tangram={tangram}
+            table={table}
+            guide={guide}
+            layout={layout}
+            onTile={moves.onTile}
+            onSlot={moves.onSlot}
+          />
+        </View>
+      </GestureDetector>
+      <ToolButtons
+        frames={layout.tools}
+        disabled={!inHand}
+        suggested={suggestedTool(table)}
+        onTool={moves.onTool}
+      />
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <TileLayer table={table} layout={layout} grip={grip} />
+        <Marks table={table} layout={layout} grip={grip} />
+        {demoSlot && (
+          <DragDemo
+            key={inHand.id}
+            tile={inHand}
+            slot={demoSlot}
+            layout={layout}
+            grip={grip}
+          />
+        )}
+      </View>
+      <Caption
+        text={adviceFor(t, table)}
+        occasion={table.misses}
+        board={layout.board}
+        subject={subject && toScreen(layout, subject)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({overlay: {pointerEvents: 'none'}});

@@ -1,0 +1,116 @@
+import {MISSES_BEFORE_HINT} from '../config/puzzle';
+import type {Placement} from '../types/tangram';
+import {
+  correctionFor,
+  landDropped,
+  type Correction,
+  type Ground,
+  type Landing,
+} from './aim';
+import {isSameSlot, TURN_STEP, turnedBy, type Pose} from './poses';
+import {isHeld, type Tile} from './tiles';
+
+export interface Hint {
+  id: string;
+  /** "This piece", "it goes here", "turned like this". */
+  step: 1 | 2 | 3;
+  slot: Placement;
+}
+
+/** One player's side of a puzzle: all that the game itself need not know. */
+export interface Table {
+  tiles: readonly Tile[];
+  selectedId?: string;
+  hint?: Hint;
+  /** Set while the selected piece is in the right place but facing wrongly. */
+  correction?: Correction;
+  /** Drops on the board since the last snap or hint. */
+  misses: number;
+}
+
+export function selectedTile({tiles, selectedId}: Table): Tile | undefined {
+  return tiles.find(tile => tile.id === selectedId && isHeld(tile));
+}
+
+/** The piece that the buttons work on: the selected one, or else the newest. */
+export function tileInHand(table: Table): Tile | undefined {
+  return selectedTile(table) ?? table.tiles.filter(isHeld).pop();
+}
+
+export function offersHint({misses}: Table): boolean {
+  return misses >= MISSES_BEFORE_HINT;
+}
+
+/** Swaps the tiles, and forgets any advice that the change has made untrue. */
+export function withTiles(
+  table: Table,
+  tiles: readonly Tile[],
+  guide: readonly Placement[],
+): Table {
+  const {hint} = table;
+  const hintHolds =
+    hint &&
+    tiles.some(tile => tile.id === hint.id && isHeld(tile)) &&
+    guide.some(slot => isSameSlot(slot, hint.slot));
+  return {
+    tiles,
+    selectedId: selectedTile({...table, tiles})?.id,
+    hint: hintHolds ? hint : undefined,
+    misses: table.misses,
+  };
+}
+
+/** Selects a tile, as it now is. */
+export function handle(table: Table, tile: Tile): Table {
+  return {
+    ...table,
+    tiles: table.tiles.map(other => (other.id === tile.id ? tile : other)),
+    selectedId: tile.id,
+    correction: undefined,
+  };
+}
+
+function settle(table: Table, tile: Tile, {verdict, centre}: Landing): Table {
+  switch (verdict.outcome) {
+    case 'snap':
+      return {...handle(table, {...tile, centre, status: 'placed'}), misses: 0};
+    case 'loose':
+      return handle(table, {...tile, centre});
+    default:
+      return {
+        ...handle(table, {...tile, centre}),
+        correction: correctionFor(tile.pose, verdict.slot),
+      };
+  }
+}
+
+export function putDown(table: Table, tile: Tile, landing: Landing): Table {
+  return settle(
+    {...table, misses: table.misses + (landing.centre ? 1 : 0)},
+    {...tile, drops: tile.drops + 1},
+    landing,
+  );
+}
+
+export function putInTray(table: Table, tile: Tile): Table {
+  return putDown(table, tile, {verdict: {outcome: 'loose'}});
+}
+
+/** Turns or flips a tile. One that lies loose tries the snap again. */
+export function repose(
+  table: Table,
+  tile: Tile,
+  pose: Pose,
+  ground: Ground,
+): Table {
+  return tile.centre
+    ? settle(table, {...tile, pose}, landDropped(pose, tile.centre, ground))
+    : handle(table, {...tile, pose});
+}
+
+/** The first tap selects a piece, and later ones turn it. */
+export function tapTile(table: Table, tile: Tile, ground: Ground): Table {
+  return tile.id === table.selectedId
+    ? repose(table, tile, turnedBy(tile.pose, TURN_STEP), ground)
+    : handle(table, tile);
+}
