@@ -31,8 +31,11 @@ export const SAVE_RETRY: BackOff = {firstMs: 100, longestMs: 5_000};
 
 export const SYNC_RETRY: BackOff = {firstMs: 2_000, longestMs: 300_000};
 
-/** Gathers a burst of changes into one push. */
-export const SYNC_AFTER_CHANGE_MS = 2_000;
+/** A provider that never answers must not stop sync for good. */
+export const SYNC_CALL_TIMEOUT_MS = 60_000;
+
+/** Background work lets a launch or a burst of changes finish first. */
+export const SETTLE_MS = 2_000;
 
 /** About the time a pupil takes to move to another tablet. */
 export const SYNC_POLL_MS = 20_000;
@@ -40,14 +43,19 @@ export const SYNC_POLL_MS = 20_000;
 /** Android drops an app's whole backup above 25 MB. */
 export const SNAPSHOT_MAX_BYTES = 19_000_000;
 
-/** With no save for this long, nobody is in the middle of a question. */
-export const SNAPSHOT_QUIET_MS = 20_000;
+/** With no move for this long, nobody is playing and upkeep may run. */
+export const LULL_MS = 20_000;
+
+export const UPKEEP_RETRY: BackOff = {firstMs: 5_000, longestMs: 3_600_000};
+
+/** The file library encodes text in JavaScript, so each append stays small. */
+export const FILE_CHUNK_LENGTH = 128_000;
 
 /** A family's snapshot is renewed within minutes, a full one in five hours. */
 export const SNAPSHOT_REST_MS_PER_BYTE = 1;
 
-/** Six school years of a class of 30. A backup is held in memory to restore. */
-export const BACKUP_MAX_BYTES = 150_000_000;
+/** Four school years of a class of 30. A backup is held in memory to restore. */
+export const BACKUP_MAX_BYTES = 100_000_000;
 
 /** No record comes near this, and Android cannot read a row over 2 MB. */
 export const BACKUP_LINE_MAX_LENGTH = 500_000;

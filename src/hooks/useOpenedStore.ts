@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
+import {AppState} from 'react-native';
 import {openStore, type OpenResult, type StoreServices} from '../storage';
 
 export type Opening = OpenResult | {status: 'loading'};
@@ -23,6 +24,22 @@ export function useOpenedStore({
       );
     };
   }, [storage, cloud, files, attempt]);
+
+  useEffect(() => {
+    if (opening.status !== 'ready') {
+      return undefined;
+    }
+    const {upkeep} = opening.store;
+    // Timers stop in the background, which is when a phone makes its backup.
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'background') {
+        void upkeep.runNow();
+      } else if (state === 'active') {
+        void upkeep.sync();
+      }
+    });
+    return () => subscription.remove();
+  }, [opening]);
 
   const retry = useCallback(() => {
     setOpening({status: 'loading'});

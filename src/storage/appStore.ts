@@ -13,6 +13,7 @@ import {
 } from '../types/profile';
 import {QuestionLogSchema, type QuestionLog} from '../types/question';
 import {StickerSchema, type Sticker} from '../types/sticker';
+import {Backups} from './backups';
 import {inBatches} from './batches';
 import type {Database} from './database';
 import {readSummary} from './derived';
@@ -31,7 +32,7 @@ import {
   type PlayedGame,
 } from './history';
 import {mergeAndQueue} from './merge';
-import {loadPlayer, putMove, stamped, withMove} from './play';
+import {loadPlayer, putStep, stamped, withStep} from './play';
 import {isPlayer} from './roster';
 import {ROWS} from './rows';
 import {
@@ -43,6 +44,7 @@ import {
   type Patch,
   type StoreState,
 } from './state';
+import type {Upkeep} from './upkeep';
 
 /** The store fills in the rest. */
 export type ProfileDraft = Omit<
@@ -64,14 +66,17 @@ export interface SavedWithGame {
  */
 export class AppStore {
   readonly state: StoreApi<StoreState>;
+  readonly backups: Backups;
   private readonly lastSaved = new Map<string, GameRecord>();
 
   constructor(
     private readonly db: Database,
     private readonly files: Files,
     private readonly now: () => number,
+    readonly upkeep: Upkeep,
   ) {
     this.state = db.state;
+    this.backups = new Backups(db, files, now, upkeep.lull);
   }
 
   saveProfile(draft: ProfileDraft): void {
@@ -155,19 +160,20 @@ export class AppStore {
     record: GameRecord,
     {log, sticker, rows = []}: SavedWithGame = {},
   ): void {
-    const move = {
+    const step = {
       record: v.parse(GameRecordSchema, record),
       log: log && v.parse(QuestionLogSchema, log),
       sticker: sticker && v.parse(StickerSchema, sticker),
     };
     const id = record.participant.profileId;
     const author = {deviceId: this.signature().deviceId, now: this.now()};
-    const expected = withMove(move, this.lastSaved.get(id));
-    this.lastSaved.set(id, move.record);
+    const expected = withStep(step, this.lastSaved.get(id));
+    this.lastSaved.set(id, step.record);
+    this.upkeep.lull.disturb();
     void this.db.save(
       async tx => {
         if (await isPlayer(tx, id)) {
-          await putMove(tx, this.files, move, author);
+          await putStep(tx, this.files, step, author);
           for (const change of rows) {
             await change.apply(tx);
           }

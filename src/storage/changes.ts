@@ -4,6 +4,7 @@ import {
   partsOf,
   playerPrefix,
   ROWS,
+  SNAPSHOT_TO_IMPORT,
   type Outbox,
   type SnapshotNote,
 } from './rows';
@@ -20,9 +21,7 @@ export async function readOutbox(tx: Transaction): Promise<Outbox> {
 }
 
 export async function readSnapshotNote(tx: Transaction): Promise<SnapshotNote> {
-  return (
-    (await tx.get(ROWS.snapshot)) ?? {state: 'stale', writtenAt: 0, bytes: 0}
-  );
+  return (await tx.get(ROWS.snapshot)) ?? SNAPSHOT_TO_IMPORT;
 }
 
 function wholePlayerKey(key: string): string {

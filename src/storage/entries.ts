@@ -80,8 +80,11 @@ export function outranks(version: Version, other: Version): boolean {
     : version.updatedAt > other.updatedAt;
 }
 
+/** After it, a stamp's year has six digits and no longer sorts as text. */
+const LAST_STAMP = Date.UTC(10_000, 0) - 1;
+
 /** An edit must win over what it replaces, even on a clock that runs behind. */
 export function stampAbove(seen: string | undefined, now: number): string {
-  const floor = Date.parse(seen ?? '') + 1;
+  const floor = Math.min(Date.parse(seen ?? '') + 1, LAST_STAMP);
   return new Date(floor > now ? floor : now).toISOString();
 }

@@ -13,8 +13,6 @@ export interface PlayedGame {
   record: GameRecord;
   /** In the order asked. A restored snapshot may lack the oldest games'. */
   logs: QuestionLog[];
-  /** The device that wrote this version. */
-  deviceId: string;
 }
 
 export interface GamePage {
@@ -153,7 +151,7 @@ export async function readGames(
     const entry = await tx.get(ROWS.game(id, gameId));
     if (entry) {
       const logs = await readLogs(tx, id, gameId);
-      games.push({record: entry.value, logs, deviceId: entry.deviceId});
+      games.push({record: entry.value, logs});
     }
   }
   return games;

@@ -86,26 +86,34 @@ function inOrderAsked(logs: QuestionLog[]): QuestionLog[] {
   );
 }
 
-/** Totals are right at once. Answers that come late leave the rest stale. */
+/** Totals are right at once. The rest can only be folded in order of time. */
 async function mergeHistory(
   tx: Transaction,
   id: string,
   entries: Entry[],
 ): Promise<void> {
   let summary = await readSummary(tx, id);
-  const card = {...(await readDerived(tx, ROWS.card(id)))};
+  const card = {late: 0, ...(await readDerived(tx, ROWS.card(id)))};
   const logs = inOrderAsked(ofKind('log', entries).map(({value}) => value));
   for (const log of logs) {
-    card.stale ||= log.at < (card.lastAnswerAt ?? '');
-    if (!card.stale) {
+    if (card.late || log.at < (card.lastAnswerAt ?? '')) {
+      card.late++;
+    } else {
       summary = foldLog(summary, log);
       card.lastAnswerAt = log.at;
     }
   }
+  const logsByGame = grouped(logs, log => log.gameId);
   for (const entry of ofKind('game', entries)) {
-    summary = foldGame(summary, entry.value, await putGame(tx, entry));
+    const previous = await putGame(tx, entry);
+    const {gameId, correct, wrong} = entry.value.participant;
+    summary = foldGame(summary, entry.value, previous);
+    // Its other logs came earlier or are gone, and only a rebuild finds out.
+    if (!previous && (logsByGame.get(gameId)?.length ?? 0) < correct + wrong) {
+      card.late++;
+    }
   }
-  for (const [gameId, added] of grouped(logs, log => log.gameId)) {
+  for (const [gameId, added] of logsByGame) {
     const known = await readLogs(tx, id, gameId);
     await putLogs(tx, id, gameId, inOrderAsked([...known, ...added]));
   }

@@ -7,11 +7,11 @@ import {present} from './batches';
 import {Database} from './database';
 import {readDerived} from './derived';
 import {ReadFailure} from './disk';
-import {eraseDeleted} from './people';
 import {EMPTY_ROSTER, readRoster} from './roster';
 import {ROWS} from './rows';
 import {outsideTeams, withProfile, withTeam, withTotals} from './state';
 import type {Transaction} from './transaction';
+import {Upkeep} from './upkeep';
 
 export type StoreServices = StorageServices & {files: Files};
 
@@ -25,35 +25,21 @@ export type OpenResult =
 class NewerFormat extends Error {}
 
 async function loadDevice(tx: Transaction): Promise<void> {
-  const {format, device, roster, preferences, setAside, outbox, snapshot} =
-    ROWS;
-  await tx.load([
-    format,
-    device,
-    roster,
-    preferences,
-    setAside,
-    outbox,
-    snapshot,
-  ]);
+  const {format, device, roster, preferences, setAside} = ROWS;
+  await tx.load([format, device, roster, preferences, setAside]);
   const version = await tx.get(format);
   if (version && version > FORMAT_VERSION) {
     throw new NewerFormat();
   }
-  let deviceId = await tx.get(device);
-  if (
-    !version &&
-    !deviceId &&
-    tx.texts().size === 0 &&
-    !(await tx.get(roster))
-  ) {
-    tx.put(roster, EMPTY_ROSTER);
-    tx.put(snapshot, {state: 'importing', writtenAt: 0, bytes: 0});
-  }
-  if (!version || !deviceId) {
-    deviceId ??= newId();
+  const knownId = await tx.get(device);
+  const deviceId = knownId ?? newId();
+  if (!version || !knownId) {
     tx.put(format, FORMAT_VERSION);
     tx.put(device, deviceId);
+  }
+  // On a first start a missing roster is no damage, so no keys need listing.
+  if (!version && !knownId && !tx.foundDamage() && !(await tx.get(roster))) {
+    tx.put(roster, EMPTY_ROSTER);
   }
   const chosen = await tx.get(preferences);
   const trouble = {failing: false, setAside: (await tx.get(setAside)) ?? 0};
@@ -89,7 +75,7 @@ async function loadPeople(tx: Transaction): Promise<void> {
 
 /** Two reads, whatever the length of the players' histories. */
 export async function openStore(
-  {storage, files}: StoreServices,
+  {storage, cloud, files}: StoreServices,
   now: () => number = Date.now,
 ): Promise<OpenResult> {
   const db = new Database(storage);
@@ -107,8 +93,9 @@ export async function openStore(
     }
     throw error;
   }
-  const erase = () => eraseDeleted(db, files).catch(() => {});
-  db.onRecordsChanged(erase);
-  void erase();
-  return {status: 'ready', store: new AppStore(db, files, now)};
+  const upkeep = new Upkeep(db, files, now, cloud);
+  const store = new AppStore(db, files, now, upkeep);
+  await upkeep.start();
+  void store.backups.discardDraft();
+  return {status: 'ready', store};
 }

@@ -22,7 +22,7 @@ import {readStickers} from './stickers';
 import type {Transaction} from './transaction';
 
 /** One step of a game, stored whole or not at all. */
-export interface Move {
+export interface GameStep {
   record: GameRecord;
   log?: QuestionLog;
   sticker?: Sticker;
@@ -58,7 +58,7 @@ function unfinishedAfter(
 
 function summaryAfter(
   summary: ProgressSummary,
-  {record, log}: Move,
+  {record, log}: GameStep,
   previous: GameRecord | undefined,
 ): ProgressSummary {
   return foldGame(log ? foldLog(summary, log) : summary, record, previous);
@@ -84,12 +84,13 @@ export async function loadPlayer(tx: Transaction, id: string): Promise<void> {
       unfinished: await readUnfinished(tx, id),
     };
     tx.show(({players}) => ({players: {[id]: player, ...players}}));
+    tx.show(withUnfinished(id, player.unfinished));
   }
 }
 
-/** What `putMove` will show, for the moment before it has had its turn. */
-export function withMove(move: Move, lastSaved?: GameRecord): Patch {
-  const {record, sticker} = move;
+/** What `putStep` will show, for the moment before it has had its turn. */
+export function withStep(step: GameStep, lastSaved?: GameRecord): Patch {
+  const {record, sticker} = step;
   const id = record.participant.profileId;
   return state => {
     const player = state.players[id];
@@ -100,34 +101,34 @@ export function withMove(move: Move, lastSaved?: GameRecord): Patch {
       each => each?.game.id === record.game.id,
     );
     return together(
-      withSummary(id, summaryAfter(player.summary, move, previous)),
+      withSummary(id, summaryAfter(player.summary, step, previous)),
       withUnfinished(id, unfinishedAfter(player.unfinished, record)),
       ...(sticker ? [withSticker(sticker)] : []),
     )(state);
   };
 }
 
-export async function putMove(
+export async function putStep(
   tx: Transaction,
   files: Files,
-  move: Move,
+  step: GameStep,
   {deviceId, now}: Author,
 ): Promise<void> {
-  const id = move.record.participant.profileId;
-  const gameId = move.record.game.id;
+  const id = step.record.participant.profileId;
+  const gameId = step.record.game.id;
   await tx.load([ROWS.game(id, gameId), ROWS.logs(id, gameId, 0)]);
   const summary = await readSummary(tx, id);
   const card = await readDerived(tx, ROWS.card(id));
   const entry = await stamped(
     tx,
-    {kind: 'game', deviceId, value: move.record},
+    {kind: 'game', deviceId, value: step.record},
     now,
   );
   const unfinished = unfinishedAfter(await readUnfinished(tx, id), entry.value);
   const known = await readLogs(tx, id, gameId);
-  const log = known.some(each => each.id === move.log?.id)
+  const log = known.some(each => each.id === step.log?.id)
     ? undefined
-    : move.log;
+    : step.log;
 
   const previous = await putGame(tx, entry);
   if (log) {
@@ -147,9 +148,9 @@ export async function putMove(
   tx.show(withUnfinished(id, unfinished));
   await queueForSync(tx, rowOf(entry).key);
   await noteChange(tx, 'stale');
-  if (move.sticker) {
+  if (step.sticker) {
     await mergeAndQueue(tx, files, [
-      await stamped(tx, {kind: 'sticker', deviceId, value: move.sticker}, now),
+      await stamped(tx, {kind: 'sticker', deviceId, value: step.sticker}, now),
     ]);
   }
 }

@@ -37,8 +37,8 @@ const CardSchema = v.object({
   totals: TotalsSchema,
   unfinishedId: v.optional(IdSchema),
   lastAnswerAt: v.optional(StampSchema),
-  /** Answers arrived out of order, so the summary awaits a rebuild. */
-  stale: v.optional(v.boolean()),
+  /** Records that arrived out of order, and await a rebuild of the summary. */
+  late: v.optional(CountSchema),
 });
 export type Card = v.InferOutput<typeof CardSchema>;
 
@@ -73,6 +73,12 @@ const SnapshotSchema = v.object({
   bytes: CountSchema,
 });
 export type SnapshotNote = v.InferOutput<typeof SnapshotSchema>;
+
+export const SNAPSHOT_TO_IMPORT: SnapshotNote = {
+  state: 'importing',
+  writtenAt: 0,
+  bytes: 0,
+};
 
 export function playerPrefix(profileId: string): string {
   return `player/${profileId}/`;

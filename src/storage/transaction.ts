@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {newId} from '../utils/ids';
 import {BLANK, type Disk} from './disk';
-import {ROWS, type Row} from './rows';
+import {ROWS, SNAPSHOT_TO_IMPORT, type Row} from './rows';
 import type {Patch} from './state';
 
 /** Undefined unless the text is JSON that fits the schema. */
@@ -54,7 +54,7 @@ export class Transaction {
       return;
     }
     const texts = await this.disk.read([...unread.keys()]);
-    const damaged: Row<unknown>[] = [];
+    let lost = 0;
     for (const [key, row] of unread) {
       const text = texts.get(key) ?? BLANK;
       const value = text === BLANK ? undefined : parsed(row.schema, text);
@@ -62,10 +62,16 @@ export class Transaction {
       if (text !== BLANK && value === undefined) {
         this.unreadable.set(`aside/${newId()}/${key}`, text);
         this.changed.add(key);
-        damaged.push(row);
+        lost += Number(!row.derived);
       }
     }
-    await this.reportLoss(damaged.filter(row => !row.derived).length);
+    if (lost > 0) {
+      // The cloud store or the snapshot may hold a good copy.
+      this.put(ROWS.sync, undefined);
+      this.put(ROWS.snapshot, SNAPSHOT_TO_IMPORT);
+      this.changedRecords = true;
+      await this.reportLoss(lost);
+    }
   }
 
   /** Undefined removes the row. */
@@ -84,14 +90,15 @@ export class Transaction {
     return [...new Set([...(await this.disk.keys()), ...this.changed])];
   }
 
-  /** Tells the adult, and has sync pull everything in case the cloud has it. */
+  /** Tells the adult of records that could not be read. */
   async reportLoss(count: number): Promise<void> {
-    if (count > 0) {
-      const setAside = count + ((await this.get(ROWS.setAside)) ?? 0);
-      this.put(ROWS.setAside, setAside);
-      this.put(ROWS.sync, undefined);
-      this.show(({trouble}) => ({trouble: {...trouble, setAside}}));
-    }
+    const setAside = count + ((await this.get(ROWS.setAside)) ?? 0);
+    this.put(ROWS.setAside, setAside);
+    this.show(({trouble}) => ({trouble: {...trouble, setAside}}));
+  }
+
+  foundDamage(): boolean {
+    return this.unreadable.size > 0;
   }
 
   texts(): Map<string, string> {

@@ -1,0 +1,68 @@
+import * as v from 'valibot';
+import {FORMAT_VERSION} from '../../config/storage';
+import {CountSchema, StampSchema} from '../../types/fields';
+import {parsed} from '../transaction';
+import {isLineOf} from './lines';
+
+const HEADER_MAX_LENGTH = 1000;
+
+/** All that a later format must keep of the first line. */
+const SignatureSchema = v.object({
+  app: v.literal('piecewise'),
+  format: CountSchema,
+});
+const HeaderSchema = v.object({
+  ...SignatureSchema.entries,
+  createdAt: StampSchema,
+});
+const FooterSchema = v.object({lines: CountSchema});
+
+export type Header = v.InferOutput<typeof HeaderSchema>;
+export type Footer = v.InferOutput<typeof FooterSchema>;
+
+export type RefusalReason =
+  'foreign' | 'newer' | 'oversized' | 'crowded' | 'truncated' | 'damaged';
+
+export interface Archive {
+  createdAt?: string;
+  /** The lines of records, not yet parsed, in the order to merge them. */
+  lines: string[];
+  fault?: RefusalReason;
+}
+
+/** Games are written from the newest, but badges go to the first to earn them. */
+function inMergeOrder(lines: string[]): string[] {
+  const games = lines.filter(line => isLineOf('game', line));
+  return lines.map(line =>
+    isLineOf('game', line) ? (games.pop() ?? line) : line,
+  );
+}
+
+/** Checks the first and last lines. Trimming takes off a BOM and any CR. */
+export function openArchive(text: string): Archive {
+  const [first] = text
+    .slice(0, HEADER_MAX_LENGTH)
+    .trim()
+    .split(/[\r\n]/);
+  const signature = parsed(SignatureSchema, first);
+  if (!signature) {
+    const isOurs = first.startsWith('{"app":"piecewise"');
+    return {lines: [], fault: isOurs ? 'truncated' : 'foreign'};
+  }
+  if (signature.format > FORMAT_VERSION) {
+    return {lines: [], fault: 'newer'};
+  }
+  const all = text
+    .split(/[\r\n]/)
+    .map(line => line.trim())
+    .filter(Boolean);
+  const createdAt = parsed(HeaderSchema, first)?.createdAt;
+  const footer = parsed(FooterSchema, all[all.length - 1]);
+  const lines = inMergeOrder(all.slice(1, -1));
+  if (!footer) {
+    return {lines, fault: 'truncated'};
+  }
+  return createdAt && footer.lines === lines.length
+    ? {createdAt, lines}
+    : {lines, fault: 'damaged'};
+}

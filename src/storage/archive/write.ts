@@ -1,0 +1,152 @@
+import {FORMAT_VERSION, ROWS_PER_TURN} from '../../config/storage';
+import type {Files} from '../../services/files';
+import {grouped, inBatches, present} from '../batches';
+import type {OnStep} from '../catchUp';
+import type {Database} from '../database';
+import {readDerived} from '../derived';
+import type {Entry, EntryOf} from '../entries';
+import {gameIdOf, monthOf, newestFirst} from '../gameIndex';
+import {readGames, readIndex} from '../history';
+import {isPlayer, readRoster} from '../roster';
+import {ROWS, type Row} from '../rows';
+import type {Transaction} from '../transaction';
+import {LineFile} from './lineFile';
+import {lineOf, linesOfLogs} from './lines';
+import type {Footer, Header} from './read';
+
+const FOOTER_BYTES = 32;
+
+/** A game's line without its board and its other players. */
+const RESULT_BYTES = 400;
+
+export interface ArchiveOrder {
+  path: string;
+  createdAt: string;
+  maxBytes: number;
+  /** Absent for everybody. */
+  profileId?: string;
+  /** Edits each line on its way to the file. */
+  rewrite?: (line: string) => string;
+  onStep: OnStep;
+}
+
+export interface WrittenArchive {
+  bytes: number;
+  /** False where the oldest history had to be left out. */
+  complete: boolean;
+}
+
+/** A few of one player's games, all of one month. */
+interface GameBatch {
+  id: string;
+  month: string;
+  gameIds: string[];
+}
+
+async function readPeople(tx: Transaction, only?: string) {
+  const {players, teams, deleted} = await readRoster(tx);
+  const wanted = players.filter(id => !only || id === only);
+  const profiles = present(await tx.getAll(wanted.map(ROWS.profile)));
+  const others = await tx.getAll<Entry>([
+    ...(only ? [] : deleted).map(ROWS.tombstone),
+    ...teams
+      .filter(id => !only || id === profiles[0]?.value.teamId)
+      .map(ROWS.team),
+  ]);
+  return {
+    people: [...present(others), ...profiles],
+    ids: profiles.map(({value}) => value.id),
+  };
+}
+
+async function listHistory(db: Database, ids: string[], onStep: OnStep) {
+  const stickers: Row<Entry>[] = [];
+  const games: GameBatch[] = [];
+  for (const id of ids) {
+    await db.turn(async tx => {
+      if (await isPlayer(tx, id)) {
+        const contents = await readDerived(tx, ROWS.contents(id));
+        stickers.push(...contents.stickers.map(name => ROWS.sticker(id, name)));
+      }
+      for (const [month, lines] of grouped(await readIndex(tx, id), monthOf)) {
+        for (const gameIds of inBatches(lines.map(gameIdOf), ROWS_PER_TURN)) {
+          games.push({id, month, gameIds});
+        }
+      }
+    });
+    await onStep(0);
+  }
+  const byMonth = grouped(games, ({month}) => month);
+  return {
+    stickers: inBatches(stickers, ROWS_PER_TURN),
+    games: newestFirst(byMonth.keys()).flatMap(
+      month => byMonth.get(month) ?? [],
+    ),
+  };
+}
+
+function resultOnly(entry: EntryOf<'game'>): Entry {
+  const board = {placed: [], held: [], loose: undefined};
+  return {
+    ...entry,
+    value: {...entry.value, ...board, transfers: [], others: []},
+  };
+}
+
+/**
+ * Writes people, stickers, games and then logs, the newest first. So what does
+ * not fit is the oldest logs, then the oldest boards, and last the oldest games.
+ */
+export async function writeArchive(
+  db: Database,
+  files: Files,
+  {path, createdAt, maxBytes, profileId, rewrite, onStep}: ArchiveOrder,
+): Promise<WrittenArchive> {
+  const file = new LineFile(files, path);
+  let complete = true;
+  async function add(lines: string[], reserved = 0): Promise<boolean> {
+    const limit = maxBytes - FOOTER_BYTES - reserved;
+    const fitted = await file.add(rewrite ? lines.map(rewrite) : lines, limit);
+    complete &&= fitted;
+    return fitted;
+  }
+
+  const header: Header = {app: 'piecewise', format: FORMAT_VERSION, createdAt};
+  const {people, ids} = await db.read(tx => readPeople(tx, profileId));
+  await add([JSON.stringify(header), ...people.map(lineOf)]);
+
+  const {stickers, games} = await listHistory(db, ids, onStep);
+  let steps = 0;
+  const step = () => onStep(++steps / (stickers.length + 2 * games.length));
+
+  for (const rows of stickers) {
+    await add(present(await db.turn(tx => tx.getAll(rows))).map(lineOf));
+    await step();
+  }
+  let gamesLeft = games.reduce((sum, {gameIds}) => sum + gameIds.length, 0);
+  for (const {id, gameIds} of games) {
+    const rows = gameIds.map(gameId => ROWS.game(id, gameId));
+    for (const entry of present(await db.turn(tx => tx.getAll(rows)))) {
+      if (!(await add([lineOf(entry)], --gamesLeft * RESULT_BYTES))) {
+        await add([lineOf(resultOnly(entry))]);
+      }
+    }
+    await step();
+  }
+  for (const {id, gameIds} of games) {
+    if (complete) {
+      const played = await db.turn(tx => readGames(tx, id, gameIds));
+      await add(
+        played.flatMap(({record, logs}) =>
+          linesOfLogs(logs, record.participant.deviceId),
+        ),
+      );
+    }
+    await step();
+  }
+
+  const footer: Footer = {lines: file.lines - 1};
+  await file.add([JSON.stringify(footer)]);
+  await file.flush();
+  return {bytes: file.bytes, complete};
+}

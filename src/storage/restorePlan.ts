@@ -1,0 +1,120 @@
+import {BACKUP_MAX_PEOPLE, ROWS_PER_TURN} from '../config/storage';
+import type {Profile} from '../types/profile';
+import {entriesOn} from './archive/lines';
+import {openArchive, type RefusalReason} from './archive/read';
+import {inBatches, present} from './batches';
+import type {OnStep} from './catchUp';
+import type {Database} from './database';
+import {ownerOf, type Entry} from './entries';
+import {newsAmong} from './merge';
+import {livingId, ownedBy} from './revival';
+import {readRoster} from './roster';
+
+export interface PupilInBackup {
+  /** As in the file. */
+  profile: Profile;
+  /** The id that their records take on this device. */
+  idHere: string;
+  standing: 'new' | 'here' | 'deleted';
+  /** How many records of each kind a restore would add or update. */
+  news: Record<'profile' | 'game' | 'log' | 'sticker', number>;
+}
+
+/** What restoring a file would do. */
+export interface RestorePlan {
+  status: 'ready';
+  createdAt: string;
+  pupils: PupilInBackup[];
+  /** Teams that would be added, changed or removed. */
+  teams: number;
+  /** Pupils here who had been deleted on the device that made the file. */
+  deletedThere: Profile[];
+  lines: string[];
+}
+
+export interface Refusal {
+  status: 'refused';
+  reason: RefusalReason;
+}
+
+export function refusal(reason: RefusalReason): Refusal {
+  return {status: 'refused', reason};
+}
+
+/** Checks every line and tries the merge, without changing anything. */
+export async function planRestore(
+  db: Database,
+  text: string,
+  onStep: OnStep,
+): Promise<RestorePlan | Refusal> {
+  const {createdAt, lines, fault} = openArchive(text);
+  if (!createdAt) {
+    return refusal(fault ?? 'damaged');
+  }
+  const roster = await db.read(readRoster);
+  const here = new Map(db.state.getState().profiles.map(one => [one.id, one]));
+  const pupils = new Map<string, PupilInBackup>();
+  const pupilsByIdHere = new Map<string, PupilInBackup>();
+  const owners = new Set<string>();
+  const deletedThere = new Set<Profile>();
+  let teams = 0;
+
+  function meet(profile: Profile): void {
+    const idHere = livingId(profile.id, roster.deleted);
+    const ifAbsent = idHere === profile.id ? 'new' : 'deleted';
+    const pupil: PupilInBackup = {
+      profile,
+      idHere,
+      standing: here.has(idHere) ? 'here' : ifAbsent,
+      news: {profile: 0, game: 0, log: 0, sticker: 0},
+    };
+    pupils.set(profile.id, pupil);
+    pupilsByIdHere.set(idHere, pupil);
+  }
+
+  /** Undefined for history that follows no profile, which nobody could see. */
+  function adopted(entry: Entry): Entry | undefined {
+    owners.add(ownerOf(entry));
+    if (entry.kind === 'team' || entry.kind === 'tombstone') {
+      return entry;
+    }
+    if (entry.kind === 'profile') {
+      meet(entry.value);
+    }
+    const pupil = pupils.get(ownerOf(entry));
+    return pupil && ownedBy(pupil.idHere, entry);
+  }
+
+  function count(entry: Entry): void {
+    const owner = ownerOf(entry);
+    const [pupil, profile] = [pupilsByIdHere.get(owner), here.get(owner)];
+    if (entry.kind === 'tombstone' && profile) {
+      deletedThere.add(profile);
+    } else if (entry.kind === 'team' || roster.teams.includes(owner)) {
+      teams++;
+    } else if (entry.kind !== 'tombstone' && pupil) {
+      pupil.news[entry.kind]++;
+    }
+  }
+
+  const batches = inBatches(lines, ROWS_PER_TURN);
+  for (const [at, batch] of batches.entries()) {
+    const entries = batch.flatMap(line => entriesOn(line)?.map(adopted));
+    if (entries.includes(undefined)) {
+      return refusal('damaged');
+    }
+    if (owners.size > BACKUP_MAX_PEOPLE) {
+      return refusal('crowded');
+    }
+    (await db.turn(tx => newsAmong(tx, present(entries)))).forEach(count);
+    await onStep((at + 1) / batches.length);
+  }
+  return {
+    status: 'ready',
+    createdAt,
+    pupils: [...pupils.values()],
+    teams,
+    deletedThere: [...deletedThere],
+    lines,
+  };
+}
