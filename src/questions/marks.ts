@@ -43,10 +43,10 @@ export const MarksSchema = v.pipe(
 export const NO_MARKS = UNSEEN.repeat(SIDE * SIDE);
 
 export function isOnGrid(fact: Fact): boolean {
-  // A log from a backup may hold 3 − 5 or 1 ÷ 0, which have no cell.
-  return [fact.operandB, partnerOf(fact)].every(
-    part => Number.isInteger(part) && part >= 0 && part <= TOP_TABLE,
-  );
+  const partner = partnerOf(fact);
+  // A log from a backup may hold 3 − 5 or 7 ÷ 2, which have no cell.
+  const isWhole = partner >= 0 && partner % 1 === 0;
+  return isWhole && partner <= TOP_TABLE && fact.operandB <= TOP_TABLE;
 }
 
 function cellOf(fact: Fact): number {
@@ -77,10 +77,11 @@ export function marked(
   );
 }
 
+const MARKS = Object.keys(RULES) as Mark[];
+
 export function countMarks(marks: string, mastery: Mastery): number {
-  let count = 0;
-  for (let cell = 0; cell < marks.length; cell++) {
-    count += Number(RULES[marks[cell] as Mark].mastery === mastery);
-  }
-  return count;
+  return MARKS.filter(mark => RULES[mark].mastery === mastery).reduce(
+    (count, mark) => count + marks.split(mark).length - 1,
+    0,
+  );
 }

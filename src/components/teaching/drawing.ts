@@ -1,0 +1,36 @@
+/** Many shapes as one path, which is one native view instead of 144. */
+export function repeatPath(
+  count: number,
+  shape: (index: number) => string,
+): string {
+  return Array.from({length: count}, (_, index) => shape(index)).join('');
+}
+
+export function dotPath(x: number, y: number, radius: number): string {
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+}
+
+export function diamondPath(x: number, y: number, radius: number): string {
+  return `M${x} ${y - radius}L${x + radius} ${y}L${x} ${y + radius}L${x - radius} ${y}Z`;
+}
+
+export function squarePath(x: number, y: number, radius: number): string {
+  return `M${x - radius} ${y - radius}H${x + radius}V${y + radius}H${x - radius}Z`;
+}
+
+export interface Tiling {
+  columns: number;
+  rows: number;
+  /** The side of one square cell. */
+  cell: number;
+}
+
+/** The rows and columns in which `count` squares come out largest. */
+export function tiling(count: number, width: number, height: number): Tiling {
+  return Array.from({length: count}, (_, index) => {
+    const rows = index + 1;
+    const columns = Math.ceil(count / rows);
+    return {columns, rows, cell: Math.min(width / columns, height / rows)};
+  }).reduce((best, each) => (each.cell > best.cell ? each : best));
+}
