@@ -4,15 +4,24 @@ import type {Services} from '../src/services';
 import {previewClassroom} from './classroom';
 import {previewDevice} from './device';
 import {previewNetwork} from './network';
+import {loadSample} from './sample';
 import {previewStorage} from './storage';
 
-const device = new URLSearchParams(location.search).get('device') ?? '1';
+const query = new URLSearchParams(location.search);
+const device = query.get('device') ?? '1';
+const sample = query.get('sample') ?? 'none';
+// Each sample has storage of its own, so switching it off brings back what was there.
+const disk = sample === 'none' ? device : `${device}-${sample}`;
 
 const services: Services = {
-  ...previewDevice(device),
-  ...previewStorage(device),
+  ...previewDevice(disk),
+  ...previewStorage(disk),
   ...previewNetwork(device),
   ...previewClassroom(device),
 };
+
+if (sample !== 'none') {
+  await loadSample(services.storage, sample);
+}
 
 createRoot(document.getElementById('app')!).render(<App services={services} />);

@@ -46,6 +46,9 @@ export default defineConfig(({mode}) => ({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 4500,
-    rolldownOptions: {input: [here('index.html'), here('app.html')]},
+    rolldownOptions: {
+      input: [here('index.html'), here('app.html')],
+      checks: {moduleLevelDirective: false},
+    },
   },
 }));

@@ -60,6 +60,10 @@ export const LevelSchema = v.object({
 });
 export type Level = v.InferOutput<typeof LevelSchema>;
 
+export function isLegalLevel({skills, rangeMin, rangeMax}: Level): boolean {
+  return skills.length > 0 && rangeMin < rangeMax;
+}
+
 export const ProfileSchema = v.pipe(
   v.object({
     id: IdSchema,
@@ -77,7 +81,7 @@ export const ProfileSchema = v.pipe(
     createdAt: StampSchema,
     updatedAt: StampSchema,
   }),
-  v.check(({rangeMin, rangeMax}) => rangeMin < rangeMax),
+  v.check(profile => isLegalLevel(profile)),
 );
 export type Profile = v.InferOutput<typeof ProfileSchema>;
 

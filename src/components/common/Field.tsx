@@ -1,8 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type {PropsWithChildren, ReactElement} from 'react';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../../config/tokens';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {FaultsContext} from './faults';
 import {useSurfaceColors} from './surface';
 import {Words} from './Words';
 
@@ -20,9 +27,20 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
   const colors = useSurfaceColors();
+  const faults = useContext(FaultsContext);
+  const view = useRef<View>(null);
   useAnnouncement(error);
+  useEffect(() => {
+    const field = view.current;
+    if (error && field) {
+      faults.add(field);
+      return () => {
+        faults.delete(field);
+      };
+    }
+  }, [error, faults]);
   return (
-    <View style={styles.field}>
+    <View ref={view} style={styles.field}>
       <Words variant="strong">{label}</Words>
       {children}
       {error ? (

@@ -28,8 +28,8 @@ const OUTFITS = [
 
 const FEATURES: Mark[] = [
   {d: pair(34, 63, 4.2, 3), fill: 'rgba(255, 96, 96, 0.3)'},
-  {d: pair(40, 54, 4.4, 4.8), fill: COLORS.white},
-  {d: pair(40.3, 54.2, 3.2, 3.7), fill: COLORS.ink},
+  {d: pair(39.8, 54.3, 3.9, 4.2), fill: COLORS.white},
+  {d: pair(40.3, 54, 3.5, 4), fill: COLORS.ink},
   {d: 'M43 64H57Q56 71.5 50 71.5Q44 71.5 43 64Z', fill: '#5E1830'},
   {
     d: `${oval(41.4, 52.8, 1.1)}${oval(60.8, 52.8, 1.1)}M44.5 64.5H55.5L55 67H45Z`,

@@ -1,0 +1,6 @@
+/** The list without the item if it was there, and with it if it was not. */
+export function toggled<T>(items: readonly T[], item: T): T[] {
+  return items.includes(item)
+    ? items.filter(each => each !== item)
+    : [...items, item];
+}
