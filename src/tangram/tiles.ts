@@ -65,13 +65,19 @@ export function tilesInStep(
   const present = tiles.filter(({status}) => status !== 'gone');
   const staying = present.filter(tile =>
     isHeld(tile)
-      ? held.some(({id}) => id === tile.id)
+      ? held.some(({id, piece}) => id === tile.id && piece === tile.pose.piece)
       : !held.some(({id}) => id === tile.id) &&
         placed.some(slot => liesOn(tile, slot)),
   );
+  const newlyHeld = held.filter(
+    ({id}) => !staying.some(tile => tile.id === id),
+  );
+  const newlyPlaced = placed.filter(
+    slot => !staying.some(tile => liesOn(tile, slot)),
+  );
   if (
     staying.length === present.length &&
-    staying.length === held.length + placed.length
+    newlyHeld.length + newlyPlaced.length === 0
   ) {
     return tiles;
   }
@@ -82,25 +88,21 @@ export function tilesInStep(
       staying.includes(tile) ? tile : {...tile, status: 'gone'},
     ]),
   );
-  for (const {id, piece} of held) {
-    const before = next.get(id);
-    if (before?.status !== 'held') {
-      next.set(id, {
-        id,
-        pose: before?.pose ?? restingPose(piece),
-        status: 'held',
-        cell: firstFreeCell(next.values()),
-        drops: 0,
-      });
-    }
+  for (const {id, piece} of newlyHeld) {
+    const cell = firstFreeCell(next.values());
+    next.set(id, {
+      id,
+      pose: restingPose(piece),
+      status: 'held',
+      cell,
+      drops: 0,
+    });
   }
-  for (const slot of placed) {
-    if (!staying.some(tile => liesOn(tile, slot))) {
-      const centre = centroidOf(slot);
-      const id = `${slot.piece} at ${centre.x} ${centre.y}`;
-      const pose = plainPose(slot);
-      next.set(id, {id, pose, status: 'placed', centre, cell: 0, drops: 0});
-    }
+  for (const slot of newlyPlaced) {
+    const centre = centroidOf(slot);
+    const pose = plainPose(slot);
+    const id = JSON.stringify(slot);
+    next.set(id, {id, pose, status: 'placed', centre, cell: 0, drops: 0});
   }
   return [...next.values()];
 }

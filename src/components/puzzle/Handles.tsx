@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, TOUCH_SIZE} from '../../config/tokens';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {centroidOf} from '../../tangram/pieces';
 import {squareAround} from '../../tangram/polygon';
 import {selectedTile, type Table} from '../../tangram/table';
@@ -35,6 +36,7 @@ export function Handles({
 }: HandlesProps): ReactElement {
   const {t} = useTranslation();
   const selected = selectedTile(table);
+  useAnnouncement(selected && describeTile(t, selected));
   return (
     <>
       {table.tiles

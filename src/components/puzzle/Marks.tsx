@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
+  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import {COLORS, PIECE_COLORS, RADIUS} from '../../config/tokens';
@@ -36,7 +37,10 @@ export function Marks({table, layout, grip}: MarksProps): ReactElement {
   const hinted = tiles.find(({id}) => id === hint?.id);
   const selected = selectedTile(table);
   const carrying = useDerivedValue(() => grip.value !== null);
-  const atRest = useAnimatedStyle(() => ({opacity: carrying.value ? 0 : 1}));
+  // They fade back in, which gives them time to move to where the piece landed.
+  const atRest = useAnimatedStyle(() => ({
+    opacity: carrying.value ? 0 : withTiming(1),
+  }));
   return (
     <>
       {hint?.step === 2 && (

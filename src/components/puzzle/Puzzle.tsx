@@ -12,12 +12,15 @@ interface PuzzleProps extends TableProps {
   showDemo?: boolean;
   /** Adds a "Give piece" button. */
   onGive?(piece: HeldPiece): void;
+  /** Told when a finger lands on the board or tray, and when the last one lifts. */
+  onTouching?(touching: boolean): void;
 }
 
 /** One player's board, tray and tools, filling the box that its parent gives it. */
 export const Puzzle = memo(function PlayerPuzzle({
   showDemo = false,
   onGive,
+  onTouching,
   ...game
 }: PuzzleProps): ReactElement {
   const {t} = useTranslation();
@@ -41,6 +44,7 @@ export const Puzzle = memo(function PlayerPuzzle({
             outlined={game.help !== 'silhouette'}
             showDemo={showDemo}
             onGive={onGive}
+            onTouching={onTouching}
           />
         </View>
       )}

@@ -36,6 +36,7 @@ interface TabletopProps {
   outlined: boolean;
   showDemo: boolean;
   onGive?(piece: HeldPiece): void;
+  onTouching?(touching: boolean): void;
 }
 
 function suggestedTool(table: Table): ToolName | undefined {
@@ -54,6 +55,7 @@ export function Tabletop({
   outlined,
   showDemo,
   onGive,
+  onTouching,
 }: TabletopProps): ReactElement {
   const {t} = useTranslation();
   const {leftHanded} = useComfort();
@@ -69,7 +71,7 @@ export function Tabletop({
   const drawn = outlined ? guide : hintedSlots;
   const moves = usePuzzleMoves(live, {layout, drawn, onGive});
   const targets = useMemo(() => touchTargetsOf(tiles, layout), [tiles, layout]);
-  const {gesture, grip} = useTileTouches(targets, moves.onTouch);
+  const {gesture, grip} = useTileTouches(targets, moves.onTouch, onTouching);
 
   const inHand = tileInHand(table);
   const demoSlot =
@@ -90,6 +92,19 @@ export function Tabletop({
             revealed={hint?.step === 3 ? hint.slot : undefined}
           />
           <Tray table={table} layout={layout} placedCount={placedCount} />
+          <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+            <TileLayer table={table} layout={layout} grip={grip} />
+            <Marks table={table} layout={layout} grip={grip} />
+            {demoSlot && (
+              <DragDemo
+                key={inHand.id}
+                tile={inHand}
+                slot={demoSlot}
+                layout={layout}
+                grip={grip}
+              />
+            )}
+          </View>
           <Handles
             tangram={tangram}
             table={table}
@@ -106,19 +121,6 @@ export function Tabletop({
         suggested={suggestedTool(table)}
         onTool={moves.onTool}
       />
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-        <TileLayer table={table} layout={layout} grip={grip} />
-        <Marks table={table} layout={layout} grip={grip} />
-        {demoSlot && (
-          <DragDemo
-            key={inHand.id}
-            tile={inHand}
-            slot={demoSlot}
-            layout={layout}
-            grip={grip}
-          />
-        )}
-      </View>
       <Caption
         text={adviceFor(t, table)}
         occasion={table.misses}

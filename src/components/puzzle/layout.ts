@@ -1,8 +1,9 @@
 import type {ViewStyle} from 'react-native';
 import {PIECE_COUNT} from '../../config/limits';
-import {ROOMY_BOARD} from '../../config/puzzle';
+import {ROOMY_BOARD, SNAP_SHARE} from '../../config/puzzle';
 import {TOUCH_SIZE} from '../../config/tokens';
 import type {Size} from '../../hooks/useMeasuredSize';
+import type {Ground} from '../../tangram/aim';
 import type {Bounds, Point} from '../../tangram/pieces';
 import {middleOf, squareAround} from '../../tangram/polygon';
 
@@ -163,6 +164,18 @@ export function boundsOnScreen(layout: PuzzleLayout, bounds: Bounds): Bounds {
     ...toScreen(layout, bounds),
     width: bounds.width * layout.unit,
     height: bounds.height * layout.unit,
+  };
+}
+
+/** The board and the snap's reach, in the figure's units. */
+export function snapGroundOf(
+  layout: PuzzleLayout,
+): Pick<Ground, 'board' | 'reach'> {
+  const width = layout.board.width / layout.unit;
+  const height = layout.board.height / layout.unit;
+  return {
+    board: {...toFigure(layout, layout.board), width, height},
+    reach: SNAP_SHARE * width,
   };
 }
 

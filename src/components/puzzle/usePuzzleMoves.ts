@@ -1,4 +1,4 @@
-import {SNAP_SHARE} from '../../config/puzzle';
+import {useRef} from 'react';
 import {useCues} from '../../hooks/useCues';
 import {useSteadyCallback} from '../../hooks/useSteadyCallback';
 import {landDropped, landTapped, type Ground} from '../../tangram/aim';
@@ -18,7 +18,7 @@ import {
 } from '../../tangram/table';
 import {isHeld, type Tile} from '../../tangram/tiles';
 import type {HeldPiece, Placement} from '../../types/tangram';
-import {toFigure, type PuzzleLayout} from './layout';
+import {snapGroundOf, toFigure, type PuzzleLayout} from './layout';
 import type {ToolName} from './ToolButtons';
 import type {LiveTable} from './useTable';
 import type {TileTouch} from './useTileTouches';
@@ -50,14 +50,9 @@ export function usePuzzleMoves(
   {layout, drawn, onGive}: Setting,
 ): PuzzleMoves {
   const cues = useCues();
-  const width = layout.board.width / layout.unit;
-  const height = layout.board.height / layout.unit;
-  const ground: Ground = {
-    open,
-    drawn,
-    reach: SNAP_SHARE * width,
-    board: {...toFigure(layout, layout.board), width, height},
-  };
+  // Not part of the table, since picking a piece up must render nothing.
+  const carriedId = useRef<string>(undefined);
+  const ground: Ground = {open, drawn, ...snapGroundOf(layout)};
 
   function tap(table: Table, tile: Tile): Table {
     cues.sound(tile.id === table.selectedId ? 'turn' : 'tap');
@@ -115,9 +110,13 @@ export function usePuzzleMoves(
       case 'give':
         onGive?.({id: tile.id, piece: tile.pose.piece});
         return handle(table, tile);
-      default:
+      default: {
         cues.sound('turn');
-        return repose(table, tile, POSING_TOOLS[tool](tile.pose), ground);
+        const pose = POSING_TOOLS[tool](tile.pose);
+        return tile.id === carriedId.current
+          ? handle(table, {...tile, pose})
+          : repose(table, tile, pose, ground);
+      }
     }
   }
 
@@ -131,19 +130,25 @@ export function usePuzzleMoves(
       return tile ? move(table, tile) : table;
     });
   }
-  const heldWithId = (id: string) => (table: Table) =>
+  const heldWithId = (id: string | undefined) => (table: Table) =>
     table.tiles.find(tile => tile.id === id && isHeld(tile));
 
   return {
-    onTouch: useSteadyCallback(touch =>
-      touch.id === undefined
-        ? play(table => touchGround(table, touch))
-        : playWith(heldWithId(touch.id), (table, tile) =>
-            touchTile(table, tile, touch),
-          ),
-    ),
+    onTouch: useSteadyCallback(touch => {
+      carriedId.current = touch.type === 'pickUp' ? touch.id : undefined;
+      if (touch.id === undefined) {
+        play(table => touchGround(table, touch));
+      } else {
+        playWith(heldWithId(touch.id), (table, tile) =>
+          touchTile(table, tile, touch),
+        );
+      }
+    }),
     onTool: useSteadyCallback(tool =>
-      playWith(tileInHand, (table, tile) => applyTool(table, tile, tool)),
+      playWith(
+        table => heldWithId(carriedId.current)(table) ?? tileInHand(table),
+        (table, tile) => applyTool(table, tile, tool),
+      ),
     ),
     onTile: useSteadyCallback(id => playWith(heldWithId(id), tap)),
     onSlot: useSteadyCallback(slot =>

@@ -39,8 +39,12 @@ interface Press {
 export function useTileTouches(
   targets: readonly TouchTarget[],
   onTouch: (touch: TileTouch) => void,
+  onTouching?: (touching: boolean) => void,
 ): {gesture: PanGesture; grip: SharedValue<Grip | null>} {
   const report = useSteadyCallback(onTouch);
+  const reportTouching = useSteadyCallback((touching: boolean) =>
+    onTouching?.(touching),
+  );
   const reachable = useSharedValue(targets);
   const press = useSharedValue<Press | null>(null);
   const grip = useSharedValue<Grip | null>(null);
@@ -83,6 +87,14 @@ export function useTileTouches(
     };
     return {
       minDistance: DRAG_START,
+      onBegin: () => {
+        'worklet';
+        scheduleOnRN(reportTouching, true);
+      },
+      onFinalize: () => {
+        'worklet';
+        scheduleOnRN(reportTouching, false);
+      },
       onTouchesDown: ({changedTouches}: GestureTouchEvent) => {
         'worklet';
         for (const {id: pointer, x, y} of changedTouches) {

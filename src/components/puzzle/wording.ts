@@ -47,5 +47,8 @@ export function adviceFor(t: TFunction, table: Table): string | undefined {
   if (offersHint(table)) {
     return t('puzzle.hintOffer');
   }
-  return table.hint && t(`puzzle.hint.step${table.hint.step}`);
+  const {hint, selectedId} = table;
+  return hint && hint.id === selectedId
+    ? t(`puzzle.hint.step${hint.step}`)
+    : undefined;
 }
