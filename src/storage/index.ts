@@ -7,6 +7,12 @@ export {
 } from './deviceRows';
 export type {GamePage, PlayedGame} from './history';
 export {openStore, type OpenResult, type StoreServices} from './open';
-export type {PupilInBackup, Refusal, RestorePlan} from './restorePlan';
+export {
+  gainsOf,
+  type PupilInBackup,
+  type Refusal,
+  type RestoreGains,
+  type RestorePlan,
+} from './restorePlan';
 export type {OpenPlayer, SaveTrouble, StoreState, SyncStatus} from './state';
 export {stickerFor} from './stickers';

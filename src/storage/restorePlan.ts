@@ -32,6 +32,34 @@ export interface RestorePlan {
   lines: string[];
 }
 
+export type RestoreGains = Record<
+  'players' | 'edits' | 'games' | 'answers' | 'stickers' | 'teams' | 'deleted',
+  number
+>;
+
+/** A plan's sums, with the returns and deletions that an adult `agreed` to. */
+export function gainsOf(
+  {pupils, teams, deletedThere}: RestorePlan,
+  agreed: readonly string[],
+): RestoreGains {
+  const taken = pupils.filter(
+    ({standing, profile}) =>
+      standing !== 'deleted' || agreed.includes(profile.id),
+  );
+  const sum = (kind: keyof PupilInBackup['news']) =>
+    taken.reduce((total, {news}) => total + news[kind], 0);
+  const players = taken.filter(({standing}) => standing !== 'here').length;
+  return {
+    players,
+    edits: sum('profile') - players,
+    games: sum('game'),
+    answers: sum('log'),
+    stickers: sum('sticker'),
+    teams,
+    deleted: deletedThere.filter(({id}) => agreed.includes(id)).length,
+  };
+}
+
 export interface Refusal {
   status: 'refused';
   reason: RefusalReason;

@@ -1,0 +1,75 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {COLORS, RADIUS, SPACE} from '../../config/tokens';
+import type {RestoreGains} from '../../storage';
+import {Card} from '../common/Card';
+import {Notice} from '../common/Notice';
+import {Words} from '../common/Words';
+import {useMomentText} from './useMomentText';
+
+interface GainsCardProps {
+  createdAt: string;
+  gains: RestoreGains;
+  hasChoices: boolean;
+}
+
+const FIGURES = ['players', 'games', 'answers', 'stickers'] as const;
+
+export function GainsCard({
+  createdAt,
+  gains,
+  hasChoices,
+}: GainsCardProps): ReactElement {
+  const {t, i18n} = useTranslation();
+  const momentText = useMomentText();
+  // With choices below, the figures stay put so that nothing moves under a finger.
+  const isNothingNew = !hasChoices && !Object.values(gains).some(Boolean);
+  return (
+    <Card paper title={t('backup.preview.adds')} icon={ArchiveRestore}>
+      {isNothingNew ? (
+        <Notice
+          kind="good"
+          icon={CircleCheck}
+          message={t('backup.preview.nothingNew')}
+        />
+      ) : (
+        <View role="list" style={styles.figures}>
+          {FIGURES.map(figure => (
+            <View key={figure} accessible role="listitem" style={styles.figure}>
+              <Words variant="title" color={COLORS.violet}>
+                {gains[figure].toLocaleString(i18n.language)}
+              </Words>
+              <Words variant="caption" centered>
+                {t(`backup.preview.${figure}`, {count: gains[figure]})}
+              </Words>
+            </View>
+          ))}
+        </View>
+      )}
+      {gains.edits > 0 && (
+        <Words>{t('backup.preview.edits', {count: gains.edits})}</Words>
+      )}
+      {gains.teams > 0 && (
+        <Words>{t('backup.preview.teams', {count: gains.teams})}</Words>
+      )}
+      <Words variant="caption" soft>
+        {t('backup.preview.madeAt', {when: momentText(createdAt)})}
+      </Words>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
+  figure: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    alignItems: 'center',
+    padding: SPACE.sm,
+    borderRadius: RADIUS.md,
+    backgroundColor: COLORS.paperShade,
+  },
+});

@@ -1,0 +1,35 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAdultGate} from '../../hooks/useAdultGate';
+import {useAppStore, useStored} from '../../hooks/useAppStore';
+import {Notice} from '../common/Notice';
+import {Pill} from '../common/Pill';
+
+/** Tells an adult that saves are failing, or that rows were set aside. */
+export function SaveTroubleNotice(): ReactElement | null {
+  const {t} = useTranslation();
+  const store = useAppStore();
+  const askAdult = useAdultGate();
+  const {failing, setAside} = useStored(state => state.trouble);
+  if (failing) {
+    return (
+      <Notice
+        kind="warning"
+        icon={TriangleAlert}
+        message={t('backup.trouble.failing')}
+      />
+    );
+  }
+  return setAside === 0 ? null : (
+    <Notice
+      kind="warning"
+      icon={TriangleAlert}
+      message={t('backup.trouble.setAside', {count: setAside})}>
+      <Pill
+        label={t('backup.trouble.dismiss')}
+        onPress={() => askAdult(() => store.dismissSetAside())}
+      />
+    </Notice>
+  );
+}
