@@ -6,45 +6,66 @@ export interface StoredFiles extends Files {
   readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;
 }
 
-const TEXT = 'utf8:';
-const BINARY = 'base64:';
+type Encoding = Parameters<Files['write']>[2];
 
-/** A file system of one row per file, which holds its encoding and content. */
+interface Header {
+  encoding: Encoding;
+  parts: number;
+}
+
+const partKey = (path: string, part: number) => `${path}/#${part}`;
+
+/** A file is a header row and a row for each part, so appending stays cheap. */
 export function filesOver(store: KeyValueStore): StoredFiles {
-  const find = async (path: string) => (await store.getMany([path]))[path];
+  async function headerOf(path: string): Promise<Header | null> {
+    return JSON.parse((await store.getMany([path]))[path] ?? 'null');
+  }
 
-  async function open(path: string): Promise<string> {
-    const row = await find(path);
-    if (!row) {
+  async function read(path: string): Promise<[string, Encoding]> {
+    const header = await headerOf(path);
+    if (!header) {
       throw new Error(`No such file: ${path}`);
     }
-    return row;
+    const keys = Array.from({length: header.parts}, (_, n) => partKey(path, n));
+    const rows = await store.getMany(keys);
+    return [keys.map(key => rows[key]).join(''), header.encoding];
   }
 
-  async function read(path: string): Promise<Buffer> {
-    const row = await open(path);
-    return row.startsWith(TEXT)
-      ? Buffer.from(row.slice(TEXT.length))
-      : Buffer.from(row.slice(BINARY.length), 'base64');
-  }
+  const write = (path: string, content: string, encoding: Encoding, part = 0) =>
+    store.setMany({
+      [path]: JSON.stringify({encoding, parts: part + 1}),
+      [partKey(path, part)]: content,
+    });
 
   const atOrUnder = async (path: string) =>
     (await store.getAllKeys()).filter(key =>
       `${key}/`.startsWith(path.endsWith('/') ? path : `${path}/`),
     );
 
+  const remove = async (path: string) =>
+    store.removeMany(await atOrUnder(path));
+
+  async function replace(path: string, content: string, encoding: Encoding) {
+    await remove(path);
+    await write(path, content, encoding);
+  }
+
   return {
-    write: (path, content, encoding) =>
-      store.setMany({[path]: `${encoding}:${content}`}),
+    write: replace,
     append: async (path, text) =>
-      store.setMany({[path]: ((await find(path)) ?? TEXT) + text}),
-    readText: async path => (await read(path)).toString(),
-    readBytes: async path => new Uint8Array(await read(path)),
+      write(path, text, 'utf8', (await headerOf(path))?.parts),
+    async readText(path) {
+      const [content, encoding] = await read(path);
+      return encoding === 'utf8'
+        ? content
+        : Buffer.from(content, encoding).toString();
+    },
+    readBytes: async path => new Uint8Array(Buffer.from(...(await read(path)))),
     exists: async path => (await atOrUnder(path)).length > 0,
     async move(from, to) {
-      await store.setMany({[to]: await open(from)});
-      await store.removeMany([from]);
+      await replace(to, ...(await read(from)));
+      await remove(from);
     },
-    remove: async path => store.removeMany(await atOrUnder(path)),
+    remove,
   };
 }

@@ -32,9 +32,31 @@ async function erase(location: string): Promise<void> {
 // The library's own UTF-8 codec throws on bytes that are not valid text.
 const toBase64 = (text: string) => Buffer.from(text).toString('base64');
 
+/** In base64 characters. Decoding a year's backup at once would freeze the app. */
+export const DECODE_SLICE = 256 * 1024;
+
+const continuesCharacter = (byte: number) => byte >= 0x80 && byte < 0xc0;
+
 export async function readTextAt(location: string): Promise<string> {
+  // `RNFS.read` could fetch a part, but on iOS the New Architecture rejects it.
   const content = await RNFS.readFile(location, 'base64');
-  return Buffer.from(content, 'base64').toString();
+  const text: string[] = [];
+  let rest = Buffer.alloc(0);
+  for (let at = 0; at < content.length; at += DECODE_SLICE) {
+    const slice = Buffer.from(content.slice(at, at + DECODE_SLICE), 'base64');
+    const bytes = Buffer.concat([rest, slice]);
+    let lastStart = bytes.length - 1;
+    while (
+      lastStart > Math.max(0, bytes.length - 4) &&
+      continuesCharacter(bytes[lastStart])
+    ) {
+      lastStart -= 1;
+    }
+    text.push(bytes.toString('utf8', 0, lastStart));
+    rest = bytes.slice(lastStart);
+    await new Promise<void>(resolve => setTimeout(resolve));
+  }
+  return text.join('') + rest.toString();
 }
 
 /** Returns the copy's location. */

@@ -63,3 +63,14 @@ it('lets only the snapshot into the iOS backup', async () => {
   }
   expect(disk.backedUpByIos()).toEqual(['/Documents/snapshot/data']);
 });
+
+it.each([0, 1, 2, 3])(
+  'reads a long file whose characters straddle slices (%d)',
+  async shift => {
+    const files = onPhone();
+    const {DECODE_SLICE} = require('../../src/native/files');
+    const long = 'a'.repeat(shift) + '🦊'.repeat(DECODE_SLICE / 2);
+    await files.write('long', long, 'utf8');
+    expect((await files.readText('long')) === long).toBe(true);
+  },
+);
