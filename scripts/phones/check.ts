@@ -1,4 +1,4 @@
-import {execFileSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import {
   existsSync,
   mkdirSync,
@@ -30,9 +30,19 @@ const ASSET_FOLDERS = {
 };
 type Platform = keyof typeof ASSET_FOLDERS;
 
-/** Quiet unless it fails, when the error carries the output. */
-const run = (program: string, ...args: string[]) =>
-  execFileSync(program, args, {encoding: 'utf8', stdio: 'pipe'});
+/** Returns what the program printed, and shows it only if the program fails. */
+function run(program: string, ...args: string[]): string {
+  const {status, stdout, stderr, error} = spawnSync(program, args, {
+    encoding: 'utf8',
+  });
+  if (status !== 0) {
+    console.error(
+      `Failed: ${program} ${args.join(' ')}\n${error ?? stdout + stderr}`,
+    );
+    process.exit(1);
+  }
+  return stdout;
+}
 
 const flags = (values: Record<string, string>) =>
   Object.entries(values).flatMap(([name, value]) => [`--${name}`, value]);
