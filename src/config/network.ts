@@ -1,4 +1,4 @@
-/** Raise it whenever a message or a rule of the game changes. */
+/** Raise it whenever a message, a rule of the game or a figure changes. */
 export const PROTOCOL_VERSION = 1;
 
 /** Announced as `_piecewise._tcp`, which Info.plist must list. */

@@ -6,13 +6,12 @@ import type {
   NetworkServices,
 } from '../services/network';
 import {Countdown} from './countdown';
-import {toAnnouncement, type RoomSign} from './rooms';
+import {toAnnouncement} from './rooms';
 
 interface DoorOptions {
   host: string;
   /** The port of an earlier opening, which guests and the room code still use. */
   port?: number;
-  sign: RoomSign;
   attach: Attach;
   /** Gets the address, or nothing after each try that fails. */
   onResult(address?: Address): void;
@@ -24,7 +23,7 @@ interface DoorOptions {
  */
 export function openDoor(
   {transport, discovery}: Pick<NetworkServices, 'transport' | 'discovery'>,
-  {host, port: formerPort, sign, attach, onResult}: DoorOptions,
+  {host, port: formerPort, attach, onResult}: DoorOptions,
 ): () => void {
   let shut = false;
   let listener: Listener | undefined;
@@ -41,7 +40,7 @@ export function openDoor(
       listener?.close();
     } else if (listener) {
       const address = {host, port: listener.port};
-      withdraw = discovery.announce(toAnnouncement({sign, address}));
+      withdraw = discovery.announce(toAnnouncement(address));
       onResult(address);
     } else {
       retry.start();

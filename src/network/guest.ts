@@ -34,7 +34,7 @@ interface GuestOptions {
   entrants: Entrant[];
 }
 
-/** A device's stay in someone else's room. It starts joining when it is made. */
+/** A device's stay in someone else's room. */
 export class Guest {
   readonly view = createStore<GuestView>(() => ({connection: 'joining'}));
   private link?: Link<GuestMessage>;
@@ -46,7 +46,13 @@ export class Guest {
     this.view.setState({connection: 'lost'});
   });
 
-  constructor(private readonly options: GuestOptions) {
+  constructor(private readonly options: GuestOptions) {}
+
+  /** Asks for new seats: at first, or again after a refusal. */
+  join(): void {
+    this.leave();
+    this.token = undefined;
+    this.view.setState({connection: 'joining'}, true);
     this.dial();
   }
 

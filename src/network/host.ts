@@ -34,7 +34,7 @@ interface HostOptions extends Omit<Lobby, 'seats'> {
 export class Host {
   readonly view: StoreApi<HostView>;
   private readonly deviceId: string;
-  private readonly ownIds: readonly string[];
+  readonly ownIds: readonly string[];
   private game?: HostedGame;
   private readonly news = new Countdown(BROADCAST_MS, () => this.broadcast());
 
@@ -68,6 +68,10 @@ export class Host {
     this.view = createStore<HostView>(() => ({lobby}));
     this.deviceId = deviceId;
     this.ownIds = entrants.map(({profileId}) => profileId);
+  }
+
+  get hasGuests(): boolean {
+    return this.guests.members.size > 0;
   }
 
   choose(choice: Partial<Pick<Lobby, 'mode' | 'tangramId'>>): void {

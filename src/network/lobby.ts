@@ -3,7 +3,6 @@ import {PLAYERS_PER_GAME} from '../config/limits';
 import {GameTeamSchema, SeatSchema, type GameTeam} from '../game/state';
 import {KeySchema} from '../types/fields';
 import type {Profile, Team} from '../types/profile';
-import {RoomSignSchema} from './rooms';
 
 /** All that a device tells a host about a child. */
 export const EntrantSchema = v.object({
@@ -25,7 +24,6 @@ const LobbyTeamSchema = v.object({
 });
 
 export const LobbySchema = v.object({
-  sign: RoomSignSchema,
   mode: v.picklist(['race', 'teamCoop']),
   tangramId: KeySchema,
   teams: v.pipe(v.array(LobbyTeamSchema), v.maxLength(2 * PLAYERS_PER_GAME)),

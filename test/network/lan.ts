@@ -31,20 +31,22 @@ export const newHost = (children, choices = {}) =>
   new Host({
     deviceId: 'host',
     entrants: children.map(entrant),
-    sign: {figureId: 'cat', number: 1},
     mode: 'race',
     tangramId: 'cat',
     teams: [RED, BLUE],
     ...choices,
   });
 
-export const newGuest = (transport, address, children, deviceId = undefined) =>
-  new Guest({
+export function newGuest(transport, address, children, deviceId = undefined) {
+  const guest = new Guest({
     transport,
     address,
     deviceId: deviceId ?? `tablet of ${entrant(children[0]).name}`,
     entrants: children.map(entrant),
   });
+  guest.join();
+  return guest;
+}
 
 export const viewOf = device => device.view.getState();
 export const matchOf = device => viewOf(device).match;
