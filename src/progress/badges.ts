@@ -31,6 +31,24 @@ export function badgeStandings(summary: ProgressSummary): BadgeStanding[] {
   });
 }
 
+/** The unearned badge that is nearest its target. */
+export function nextBadge(
+  standings: readonly BadgeStanding[],
+): BadgeStanding | undefined {
+  const share = ({count, badge}: BadgeStanding) => count / badge.target;
+  return standings
+    .filter(({earned}) => !earned)
+    .sort((one, other) => share(other) - share(one))[0];
+}
+
+/** Newest first. The stored badges keep the order in which they were earned. */
+export function latestBadges({badges}: Learning, limit: number): Badge[] {
+  return Object.keys(badges)
+    .reverse()
+    .flatMap(id => BADGES.filter(badge => badge.id === id))
+    .slice(0, limit);
+}
+
 export function badgesEarnedIn({badges}: Learning, gameId: string): Badge[] {
   return BADGES.filter(({id}) => badges[id] === gameId);
 }

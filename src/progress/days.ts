@@ -1,4 +1,4 @@
-import {RECENT_DAYS} from '../config/progress';
+import {CALENDAR_WEEKS, RECENT_DAYS} from '../config/progress';
 import type {Learning, PractisedDay, Tally, Totals} from './summary';
 import {sumTallies} from './tally';
 
@@ -58,4 +58,12 @@ export function withDay(
     others.length === history.recentDays.length &&
     recentDays.includes(practice);
   return {recentDays, daysPractised: history.daysPractised + Number(isNew)};
+}
+
+/** The last few weeks, each from Monday to Sunday, ending with this one. */
+export function calendarWeeks(today: number): number[][] {
+  const first = mondayOf(today) - 7 * (CALENDAR_WEEKS - 1);
+  return Array.from({length: CALENDAR_WEEKS}, (_, week) =>
+    [0, 1, 2, 3, 4, 5, 6].map(weekday => first + 7 * week + weekday),
+  );
 }

@@ -55,6 +55,11 @@ export function foldLog(
   );
 }
 
+/** A game that was only opened is no part of a child's history. */
+export function wasPlayed({participant}: GameRecord): boolean {
+  return participant.correct + participant.wrong > 0 || participant.solved;
+}
+
 /** What one version of a game adds to the counts. */
 function contribution(record: GameRecord | undefined) {
   const {
@@ -63,7 +68,7 @@ function contribution(record: GameRecord | undefined) {
     wrong = 0,
     solved = false,
   } = record?.participant ?? {};
-  const played = correct + wrong > 0 || solved;
+  const played = record !== undefined && wasPlayed(record);
   return {
     score,
     correct,

@@ -1,6 +1,14 @@
-export {badgesEarnedIn, type BadgeStanding, badgeStandings} from './badges';
+export {accuracyBySkill, type SkillAccuracy} from './accuracy';
+export {
+  badgesEarnedIn,
+  type BadgeStanding,
+  badgeStandings,
+  latestBadges,
+  nextBadge,
+} from './badges';
 export {
   answeredOn,
+  calendarWeeks,
   dateOfDay,
   dayOf,
   mondayOf,
@@ -14,7 +22,7 @@ export {
   type MissedFact,
   mostMissedFacts,
 } from './facts';
-export {foldGame, foldLog} from './fold';
+export {foldGame, foldLog, wasPlayed} from './fold';
 export {rebuildSummary} from './rebuild';
 export {
   emptyLearning,

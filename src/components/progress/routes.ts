@@ -1,5 +1,8 @@
 import type {ScreensFor} from '../layout/screenTypes';
+import {ProfileDetailScreen} from './ProfileDetailScreen';
 
 export type ProgressRoutes = {ProfileDetail: {profileId: string}};
 
-export const progressScreens: ScreensFor<ProgressRoutes> = {};
+export const progressScreens: ScreensFor<ProgressRoutes> = {
+  ProfileDetail: ProfileDetailScreen,
+};

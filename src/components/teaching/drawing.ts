@@ -16,7 +16,14 @@ export function diamondPath(x: number, y: number, radius: number): string {
 }
 
 export function squarePath(x: number, y: number, radius: number): string {
-  return `M${x - radius} ${y - radius}H${x + radius}V${y + radius}H${x - radius}Z`;
+  const round = radius * 0.3;
+  const side = 2 * (radius - round);
+  const corner = (across: number, down: number) =>
+    `a${round} ${round} 0 0 1 ${across * round} ${down * round}`;
+  return (
+    `M${x - side / 2} ${y - radius}h${side}${corner(1, 1)}v${side}${corner(-1, 1)}` +
+    `h${-side}${corner(-1, -1)}v${-side}${corner(1, -1)}Z`
+  );
 }
 
 export interface Tiling {

@@ -1,0 +1,110 @@
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {SPACE} from '../../config/tokens';
+import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {factGrid, GRID_NUMBERS} from '../../progress';
+import {MASTERIES, type QuestionMemory} from '../../questions';
+import {type Skill, SKILLS} from '../../types/profile';
+import {Card} from '../common/Card';
+import {Chip} from '../common/Chip';
+import {Words} from '../common/Words';
+import {Numeral} from '../teaching/Numeral';
+import {FactGridRow} from './FactGridRow';
+import {MASTERY_LOOKS} from './masteryLooks';
+
+interface FactGridCardProps {
+  memory: QuestionMemory;
+  firstSkill: Skill;
+}
+
+function Legend(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View aria-hidden style={styles.legend}>
+      {MASTERIES.map(mastery => {
+        const {shape, fill, stroke} = MASTERY_LOOKS[mastery];
+        return (
+          <View key={mastery} style={styles.key}>
+            <Svg width={16} height={16}>
+              <Path d={shape(8, 8, 7.5)} fill={fill} stroke={stroke} />
+            </Svg>
+            <Words variant="caption">
+              {t(`progress.grid.mastery.${mastery}`)}
+            </Words>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function FactGridCard({
+  memory,
+  firstSkill,
+}: FactGridCardProps): ReactElement {
+  const {t} = useTranslation();
+  const [skill, setSkill] = useState(firstSkill);
+  const [size, measure] = useMeasuredSize();
+  const side = (size?.width ?? 0) / (GRID_NUMBERS.length + 1);
+  return (
+    <Card paper icon={Grid3x3} title={t('progress.grid.title')}>
+      <View
+        role="radiogroup"
+        aria-label={t('progress.grid.skill')}
+        style={styles.skills}>
+        {SKILLS.map(each => (
+          <Chip
+            key={each}
+            label={t(`common.skills.${each}`)}
+            chosen={each === skill}
+            onPress={() => setSkill(each)}
+            style={styles.skill}>
+            <Words variant="hero" allowFontScaling={false}>
+              {t(`common.signs.${each}`)}
+            </Words>
+          </Chip>
+        ))}
+      </View>
+      <View onLayout={measure} style={styles.grid}>
+        {size && (
+          <>
+            <Svg aria-hidden width={size.width} height={side}>
+              {GRID_NUMBERS.map(number => (
+                <Numeral
+                  key={number}
+                  x={(number + 0.5) * side}
+                  y={side / 2}
+                  size={side * 0.56}>
+                  {number}
+                </Numeral>
+              ))}
+            </Svg>
+            {factGrid(memory, skill).map((cells, row) => (
+              <FactGridRow key={row} cells={cells} side={side} />
+            ))}
+          </>
+        )}
+      </View>
+      <Legend />
+      <Words variant="caption" soft>
+        {t(`progress.grid.about.${skill}`)}
+      </Words>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  skills: {flexDirection: 'row', gap: SPACE.sm},
+  skill: {flex: 1},
+  grid: {width: '100%', aspectRatio: 1},
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACE.xs,
+  },
+  key: {flexDirection: 'row', alignItems: 'center', gap: SPACE.xs},
+});

@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../../config/tokens';
+import {useDailyGoal} from '../../hooks/useDailyGoal';
+import {Words} from '../common/Words';
+import {GoalRing} from './GoalRing';
+
+interface GoalMeterProps {
+  profileId: string;
+}
+
+/** Today's ring and what is left to do. Nothing for a player with no goal. */
+export function GoalMeter({profileId}: GoalMeterProps): ReactElement | null {
+  const {t} = useTranslation();
+  const today = useDailyGoal(profileId);
+  if (!today) {
+    return null;
+  }
+  const left = today.goal - today.answered;
+  return (
+    <View style={styles.meter}>
+      <GoalRing {...today} size={52} />
+      <View style={styles.words}>
+        <Words variant="strong">{t('progress.goal.title')}</Words>
+        <Words soft>
+          {left > 0
+            ? t('progress.goal.left', {count: left})
+            : t('progress.goal.met', {count: today.answered})}
+        </Words>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: {flexDirection: 'row', alignItems: 'center', gap: SPACE.md},
+  words: {flex: 1},
+});

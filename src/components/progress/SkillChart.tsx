@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {COLORS, RADIUS, SPACE} from '../../config/tokens';
+import {useFormats} from '../../hooks/useFormats';
+import type {SkillAccuracy} from '../../progress';
+import type {Skill} from '../../types/profile';
+import {Words} from '../common/Words';
+import {BARS_HEIGHT, GameBars} from './GameBars';
+
+interface SkillChartProps extends SkillAccuracy {
+  /** Undefined until it has been measured. */
+  width?: number;
+}
+
+const SKILL_COLORS: Record<Skill, string> = {
+  add: COLORS.ocean,
+  sub: COLORS.amber,
+  mul: COLORS.violet,
+  div: COLORS.leaf,
+};
+
+export function SkillChart({
+  skill,
+  total,
+  games,
+  width,
+}: SkillChartProps): ReactElement {
+  const {t} = useTranslation();
+  const percent = useFormats().percent.format(total.correct / total.answered);
+  const name = t(`common.skills.${skill}`);
+  const byGame = games.map(game =>
+    game
+      ? t('progress.outOf', {done: game.correct, total: game.answered})
+      : t('progress.chart.notAsked'),
+  );
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('progress.chart.skill', {
+        skill: name,
+        ...total,
+        percent,
+        games: byGame.join(', '),
+      })}>
+      <View style={styles.heading}>
+        <View style={[styles.sign, {backgroundColor: SKILL_COLORS[skill]}]}>
+          <Words variant="title" color={COLORS.white} allowFontScaling={false}>
+            {t(`common.signs.${skill}`)}
+          </Words>
+        </View>
+        <View style={styles.name}>
+          <Words variant="strong">{name}</Words>
+          <Words variant="caption" soft>
+            {t('progress.right', total)}
+          </Words>
+        </View>
+        <Words variant="title">{percent}</Words>
+      </View>
+      <View style={styles.bars}>
+        {width !== undefined && (
+          <GameBars games={games} color={SKILL_COLORS[skill]} width={width} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {flexDirection: 'row', alignItems: 'center', gap: SPACE.sm},
+  sign: {
+    width: 34,
+    height: 34,
+    borderRadius: RADIUS.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  name: {flex: 1},
+  bars: {height: BARS_HEIGHT, marginTop: SPACE.xs},
+});
