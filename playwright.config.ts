@@ -14,6 +14,8 @@ export default defineConfig({
     viewport: {width: 360, height: 640},
     hasTouch: true,
     locale: 'en-US',
+    // Drawing scenery without a GPU is slow. Specs about motion switch it back on.
+    contextOptions: {reducedMotion: 'reduce'},
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions,

@@ -4,14 +4,14 @@ import type {PieceKind} from '../types/tangram';
 export const COLORS = {
   white: '#FFFFFF',
   /** Second-rank text on a scene or on glass. */
-  mist: '#E4E0FA',
+  mist: '#F1EEFF',
   ink: '#241B4D',
   /** Second-rank text on paper. */
   inkSoft: '#5A5283',
   paper: '#FFF9EE',
   paperShade: '#F1E7D4',
   paperEdge: '#D5C5A5',
-  glass: 'rgba(16, 10, 48, 0.55)',
+  glass: 'rgba(18, 12, 54, 0.74)',
   glassEdge: 'rgba(255, 255, 255, 0.2)',
   night: '#140E38',
   /** The launch screen's colour. */

@@ -1,18 +1,56 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import Animated from 'react-native-reanimated';
+import {SCENES} from '../../config/scenes';
+import {COLORS} from '../../config/tokens';
+import {useComfort} from '../../hooks/useComfort';
+import {useScreenSize} from '../../hooks/useScreenSize';
 import {useServices} from '../../hooks/useServices';
+import {useSway} from '../../hooks/useSway';
 import type {SceneId} from '../../types/profile';
+import {Landscape} from './Landscape';
+import {Sky} from './Sky';
+
+// The gradient is taller than the screen, so its glow rises and sinks.
+const GLOW = {
+  from: {transform: [{translateY: 0}]},
+  to: {transform: [{translateY: 120}]},
+};
 
 interface BackdropProps {
   scene: SceneId;
 }
 
-export function Backdrop(_props: BackdropProps): ReactElement {
+export function Backdrop({scene: id}: BackdropProps): ReactElement {
   const {Gradient} = useServices();
+  const {highContrast} = useComfort();
+  const {width, height} = useScreenSize();
+  const glow = useSway(GLOW, 12_000);
+  const scene = SCENES[id];
   return (
-    <Gradient
-      colors={['#2B1B72', '#5B2A9E', '#8E2F8A']}
-      style={StyleSheet.absoluteFill}
-    />
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      {!highContrast && (
+        <>
+          <Animated.View style={[StyleSheet.absoluteFill, styles.tall, glow]}>
+            <Gradient colors={scene.sky} style={StyleSheet.absoluteFill} />
+          </Animated.View>
+          <Sky scene={scene} />
+          <Landscape
+            scene={scene}
+            width={width}
+            height={Math.max(height * 0.4, width / 4)}
+          />
+        </>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: {
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    backgroundColor: COLORS.night,
+  },
+  tall: {top: -120},
+});

@@ -1,0 +1,103 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import Animated from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+import type {Scene} from '../../config/scenes';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {useSway} from '../../hooks/useSway';
+import {MotifArt} from './MotifArt';
+
+/** [left %, top %, size] */
+type Spot = [number, number, number];
+
+const DRIFTERS: Spot[] = [
+  [72, 10, 104],
+  [-2, 20, 110],
+  [76, 42, 92],
+  [6, 52, 72],
+  [40, 8, 52],
+];
+const SPARKS: Spot[] = [
+  [8, 12, 5],
+  [62, 17, 4],
+  [95, 30, 6],
+  [2, 42, 4],
+  [34, 33, 5],
+  [55, 56, 4],
+  [90, 62, 5],
+  [22, 66, 4],
+];
+
+const DRIFT = {
+  from: {transform: [{translateX: -14}, {translateY: 5}]},
+  to: {transform: [{translateX: 14}, {translateY: -5}]},
+};
+const TWINKLE = {from: {opacity: 0.7}, to: {opacity: 0.1}};
+
+interface SkyThingProps {
+  scene: Scene;
+  spot: Spot;
+  turn: number;
+}
+
+function Drifter({
+  scene,
+  spot: [left, top, size],
+  turn,
+}: SkyThingProps): ReactElement {
+  const width = size * (useScreenSize().tablet ? 1.5 : 1);
+  const drift = useSway(DRIFT, 7000 + 1300 * turn);
+  return (
+    <Animated.View
+      style={[styles.thing, {left: `${left}%`, top: `${top}%`}, drift]}>
+      <Svg width={width} height={width * 0.75} viewBox="-4 -5 8 6">
+        <MotifArt layer={scene.drifting} turn={turn} glint={scene.glint} />
+      </Svg>
+    </Animated.View>
+  );
+}
+
+function Spark({
+  scene,
+  spot: [left, top, size],
+  turn,
+}: SkyThingProps): ReactElement {
+  const twinkle = useSway(TWINKLE, 2200 + 370 * turn);
+  return (
+    <Animated.View
+      style={[
+        styles.spark,
+        {
+          left: `${left}%`,
+          top: `${top}%`,
+          width: size,
+          height: size,
+          backgroundColor: scene.glint,
+        },
+        twinkle,
+      ]}
+    />
+  );
+}
+
+interface SkyProps {
+  scene: Scene;
+}
+
+export function Sky({scene}: SkyProps): ReactElement {
+  return (
+    <>
+      {SPARKS.map((spot, turn) => (
+        <Spark key={turn} scene={scene} spot={spot} turn={turn} />
+      ))}
+      {DRIFTERS.map((spot, turn) => (
+        <Drifter key={turn} scene={scene} spot={spot} turn={turn} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  thing: {position: 'absolute'},
+  spark: {position: 'absolute', opacity: 0.5, transform: [{rotate: '45deg'}]},
+});
