@@ -107,8 +107,10 @@ function product(operandA: number, operandB: number): Picture {
   if (small === 0) {
     return {kind: 'boxes', groups: large, each: 0};
   }
-  if (small === 1 && large > TOP_TABLE) {
-    return {kind: 'boxes', groups: 1, each: large};
+  const needsNoSplitting =
+    small === 1 || (small <= TOP_TABLE && PLACES.includes(large));
+  if (large > TOP_TABLE && needsNoSplitting) {
+    return {kind: 'boxes', groups: small, each: large};
   }
   const unit = dotUnit(large);
   if (unit && small <= TOP_TABLE) {

@@ -58,7 +58,7 @@ export function BadgeMedal({
           strokeWidth={8}
         />
         <Path
-          d={squarePath(50, 48, 31)}
+          d={squarePath(50, 48, 30)}
           fill={front}
           stroke={front}
           strokeWidth={8}

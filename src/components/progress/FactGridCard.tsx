@@ -11,6 +11,7 @@ import {type Skill, SKILLS} from '../../types/profile';
 import {Card} from '../common/Card';
 import {Chip} from '../common/Chip';
 import {Words} from '../common/Words';
+import {signStyle} from '../teaching/mathStyle';
 import {Numeral} from '../teaching/Numeral';
 import {FactGridRow} from './FactGridRow';
 import {MASTERY_LOOKS} from './masteryLooks';
@@ -62,7 +63,10 @@ export function FactGridCard({
             chosen={each === skill}
             onPress={() => setSkill(each)}
             style={styles.skill}>
-            <Words variant="hero" allowFontScaling={false}>
+            <Words
+              variant="hero"
+              allowFontScaling={false}
+              style={signStyle(28)}>
               {t(`common.signs.${each}`)}
             </Words>
           </Chip>
@@ -90,7 +94,7 @@ export function FactGridCard({
       </View>
       <Legend />
       <Words variant="caption" soft>
-        {t(`progress.grid.about.${skill}`)}
+        {t(`progress.grid.about.${skill}`)} {t('progress.grid.meaning')}
       </Words>
     </Card>
   );

@@ -18,9 +18,13 @@ interface FactTileProps extends MissedFact {
   onPress(): void;
 }
 
+/** The most characters that fit half a small phone in the larger type. */
+const SHORT_SENTENCE = 12;
+
 function FactTile({fact, misses, onPress}: FactTileProps): ReactElement {
   const {t} = useTranslation();
   const {face} = useTone('quiet');
+  const sentence = `${writtenStep(t, fact)} =\u00A0${resultOf(fact)}`;
   return (
     <Springy
       label={t('progress.work.label', {
@@ -29,7 +33,11 @@ function FactTile({fact, misses, onPress}: FactTileProps): ReactElement {
       })}
       onPress={onPress}
       style={[styles.tile, face]}>
-      <Words variant="heading">{`${writtenStep(t, fact)} = ${resultOf(fact)}`}</Words>
+      <Words
+        variant={sentence.length > SHORT_SENTENCE ? 'strong' : 'heading'}
+        centered>
+        {sentence}
+      </Words>
       <Words variant="caption" soft>
         {t('progress.work.misses', {count: misses})}
       </Words>
@@ -72,7 +80,8 @@ const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
   tile: {
     flexGrow: 1,
-    minWidth: 136,
+    flexBasis: 136,
+    justifyContent: 'center',
     alignItems: 'center',
     padding: SPACE.sm,
     borderRadius: RADIUS.md,

@@ -58,6 +58,7 @@ export function GameBars({games, color, width}: GameBarsProps): ReactElement {
               <Rect
                 {...bar(index, game.correct / game.answered)}
                 fill={color}
+                stroke={soft}
               />
             )}
             <Numeral

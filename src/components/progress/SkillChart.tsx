@@ -6,6 +6,7 @@ import {useFormats} from '../../hooks/useFormats';
 import type {SkillAccuracy} from '../../progress';
 import type {Skill} from '../../types/profile';
 import {Words} from '../common/Words';
+import {signStyle} from '../teaching/mathStyle';
 import {BARS_HEIGHT, GameBars} from './GameBars';
 
 interface SkillChartProps extends SkillAccuracy {
@@ -14,10 +15,10 @@ interface SkillChartProps extends SkillAccuracy {
 }
 
 const SKILL_COLORS: Record<Skill, string> = {
-  add: COLORS.ocean,
-  sub: COLORS.amber,
-  mul: COLORS.violet,
-  div: COLORS.leaf,
+  add: COLORS.sky,
+  sub: COLORS.sun,
+  mul: COLORS.lilac,
+  div: COLORS.mint,
 };
 
 export function SkillChart({
@@ -46,7 +47,7 @@ export function SkillChart({
       })}>
       <View style={styles.heading}>
         <View style={[styles.sign, {backgroundColor: SKILL_COLORS[skill]}]}>
-          <Words variant="title" color={COLORS.white} allowFontScaling={false}>
+          <Words variant="title" style={signStyle(22)} allowFontScaling={false}>
             {t(`common.signs.${skill}`)}
           </Words>
         </View>

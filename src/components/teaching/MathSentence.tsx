@@ -6,7 +6,7 @@ import {COLORS} from '../../config/tokens';
 import {spokenFact, spokenQuestion, writtenStep} from '../../i18n/mathWords';
 import type {Question} from '../../types/question';
 import {Words} from '../common/Words';
-import {emWidth, MATH_COLORS} from './mathStyle';
+import {emWidth, MATH_COLORS, signStyle} from './mathStyle';
 
 interface MathSentenceProps {
   question: Question;
@@ -23,13 +23,14 @@ interface Term {
   text: string;
   color: string;
   isBlank?: boolean;
+  isSign?: boolean;
 }
 
 /** In ems, so that the whole sentence shrinks as one. */
-const GAP = 0.22;
+const GAP = 0.27;
 const BLANK_PADDING = 0.2;
 const BLANK_HEIGHT = 1.3;
-const BLANK_BORDER = 2;
+
 const LARGEST_FONT = 72;
 
 function termsOf(t: TFunction, question: Question, blank: Term): Term[] {
@@ -42,9 +43,9 @@ function termsOf(t: TFunction, question: Question, blank: Term): Term[] {
     firstStep
       ? {text: `(${writtenStep(t, firstStep)})`, color: MATH_COLORS.operandA}
       : number('operandA'),
-    {text: t(`common.signs.${skill}`), color: COLORS.ink},
+    {text: t(`common.signs.${skill}`), color: COLORS.ink, isSign: true},
     number('operandB'),
-    {text: '=', color: COLORS.ink},
+    {text: '=', color: COLORS.ink, isSign: true},
     number('answer'),
   ];
 }
@@ -106,7 +107,11 @@ export function MathSentence({
             variant="hero"
             allowFontScaling={false}
             color={term.color}
-            style={[styles.text, {fontSize}]}>
+            style={[
+              styles.text,
+              {fontSize},
+              term.isSign && signStyle(fontSize),
+            ]}>
             {term.text}
           </Words>
         </View>
@@ -124,7 +129,7 @@ const styles = StyleSheet.create({
   term: {alignItems: 'center', justifyContent: 'center'},
   text: {includeFontPadding: false},
   blank: {
-    borderWidth: BLANK_BORDER,
+    borderWidth: 2,
     borderColor: COLORS.violet,
     backgroundColor: COLORS.white,
   },

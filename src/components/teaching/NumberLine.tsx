@@ -73,6 +73,13 @@ export function NumberLine({
           </Numeral>
         </Fragment>
       ))}
+      {hops.length === 0 && (
+        <Numeral
+          x={xs[0]}
+          y={lineY - font}
+          size={font * 0.9}
+          color={MATH_COLORS.operandB}>{`${sign}0`}</Numeral>
+      )}
       {stops.map((stop, index) => (
         <Fragment key={index}>
           <Circle

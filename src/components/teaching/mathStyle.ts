@@ -1,3 +1,4 @@
+import type {TextStyle} from 'react-native';
 import {COLORS} from '../../config/tokens';
 
 /** A number has one colour in the sentence and in the picture below it. */
@@ -22,4 +23,9 @@ export function emWidth(text: string): number {
     (width, glyph) => width + (NARROW_EMS[glyph] ?? WIDEST_EM),
     0,
   );
+}
+
+/** Fredoka's signs are small and low, and at a glance its ÷ passes for +. */
+export function signStyle(fontSize: number): TextStyle {
+  return {fontSize, transform: [{translateY: -0.1 * fontSize}, {scale: 1.3}]};
 }
