@@ -22,3 +22,9 @@ export const BURST_MS = 700;
 
 /** A half-screen puzzle stays in view while its last held piece snaps home. */
 export const RETURN_TO_QUESTION_MS = 900;
+
+/** Time to read who gave a piece. The note lies over the board, so it is brief. */
+export const GIFT_NOTE_MS = 2500;
+
+/** The seventh piece is seen to land before the celebration takes over. */
+export const LAST_SNAP_MS = 450;

@@ -1,9 +1,14 @@
+import type {LocalGameRequest} from '../../hooks/useLocalMatch';
 import type {ScreensFor} from '../layout/screenTypes';
+import {GameScreen} from './GameScreen';
+import {SummaryScreen} from './SummaryScreen';
 
 export type GameRoutes = {
-  /** One profile plays solo, two in split screen. */
-  Game: {profileIds: string[]; tangramId: string} | {resumeFor: string};
-  Summary: {gameId: string; profileIds: string[]};
+  Game: LocalGameRequest;
+  Summary: {gameId: string; profileIds: string[]; justPlayed?: boolean};
 };
 
-export const gameScreens: ScreensFor<GameRoutes> = {};
+export const gameScreens: ScreensFor<GameRoutes> = {
+  Game: GameScreen,
+  Summary: SummaryScreen,
+};

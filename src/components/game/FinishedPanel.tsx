@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SPACE, TOUCH_SIZE} from '../../config/tokens';
+import type {Size} from '../../hooks/useMeasuredSize';
+import type {Placement} from '../../types/tangram';
+import {Words} from '../common/Words';
+import {FigureArt} from '../puzzle/FigureArt';
+import {PlayerBar} from './PlayerBar';
+
+interface FinishedPanelProps {
+  placed: readonly Placement[];
+  size: Size;
+  onLeave(): void;
+}
+
+/** The half of a child who has finished, while the other plays on. */
+export function FinishedPanel({
+  placed,
+  size,
+  onLeave,
+}: FinishedPanelProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      <PlayerBar onLeave={onLeave} />
+      <View style={styles.middle}>
+        <FigureArt
+          placements={placed}
+          look="colour"
+          size={Math.min(size.width * 0.42, (size.height - TOUCH_SIZE) * 0.8)}
+        />
+        <View style={styles.words}>
+          <Words variant="title">{t('game.finished.title')}</Words>
+          <Words soft>{t('game.finished.message')}</Words>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.sm,
+  },
+  words: {flexShrink: 1, maxWidth: 280, gap: SPACE.xs},
+});

@@ -1,0 +1,115 @@
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {findTangram} from '../../config/catalogue';
+import {COLORS, SPACE} from '../../config/tokens';
+import {hasSolved, isOver, type Match} from '../../game';
+import {useAppStore} from '../../hooks/useAppStore';
+import {useBackButton} from '../../hooks/useBackButton';
+import {useKeepAwake} from '../../hooks/useKeepAwake';
+import {useMatchState} from '../../hooks/useMatchState';
+import {useSafePadding} from '../../hooks/useSafePadding';
+import {useScene} from '../../hooks/useScene';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {useSteadyCallback} from '../../hooks/useSteadyCallback';
+import type {Assignment} from './assignment';
+import {PlayerPanel} from './PlayerPanel';
+
+interface GameTableProps {
+  /** Its local players must be open in the store. Key the table by the game's id. */
+  match: Match;
+  /** Shown above one player, or between two. */
+  strip?: ReactNode;
+  assignment?: Assignment;
+  /** Set while a dialog covers the game. */
+  paused?: boolean;
+  /** A leave button, or Android's back button, was pressed. */
+  onLeave(): void;
+  /** Everyone here has solved and celebrated, or the game ended without them. */
+  onDone(): void;
+}
+
+/** The game screen of any match: one player, or two who face each other. */
+export function GameTable({
+  match,
+  strip,
+  assignment,
+  paused,
+  onLeave,
+  onDone,
+}: GameTableProps): ReactElement {
+  const store = useAppStore();
+  const safePadding = useSafePadding();
+  const {tablet} = useScreenSize();
+  // Read once: a stored profile is replaced on every save.
+  const [[near, far]] = useState(() =>
+    match.profileIds.map(id =>
+      store.state.getState().profiles.find(profile => profile.id === id),
+    ),
+  );
+  const tangram = findTangram(match.getState().game.tangramId);
+  const leave = useSteadyCallback(onLeave);
+  useScene(near?.scene);
+  useKeepAwake();
+  useBackButton(leave);
+
+  const [celebrated, setCelebrated] = useState<readonly string[]>([]);
+  const noteCelebrated = useCallback(
+    (id: string) => setCelebrated(ids => [...ids, id]),
+    [],
+  );
+  const done = useMatchState(match, state =>
+    match.profileIds.every(id =>
+      hasSolved(state, id) ? celebrated.includes(id) : isOver(state),
+    ),
+  );
+  const finish = useSteadyCallback(onDone);
+  useEffect(() => {
+    if (done) {
+      finish();
+    }
+  }, [done, finish]);
+
+  const [nearPanel, farPanel] = [near, far].map(
+    profile =>
+      profile &&
+      tangram && (
+        <PlayerPanel
+          match={match}
+          profile={profile}
+          tangram={tangram}
+          upsideDown={profile === far}
+          assignment={assignment}
+          paused={paused}
+          waiting={!done && celebrated.includes(profile.id)}
+          onCelebrated={noteCelebrated}
+          onLeave={leave}
+        />
+      ),
+  );
+  return (
+    <View style={[styles.fill, safePadding]}>
+      <View style={[styles.fill, tablet ? styles.roomy : styles.tight]}>
+        {farPanel}
+        {strip ?? (far && <View style={styles.divider} />)}
+        {nearPanel}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  tight: {
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    gap: SPACE.xs,
+  },
+  roomy: {padding: SPACE.md, gap: SPACE.sm},
+  divider: {height: 2, borderRadius: 1, backgroundColor: COLORS.glassEdge},
+});

@@ -1,0 +1,33 @@
+import type {ReactElement, ReactNode} from 'react';
+import type {Match} from '../../game';
+import {useBackButton} from '../../hooks/useBackButton';
+import {useMatchState} from '../../hooks/useMatchState';
+import {useSavedMatch} from '../../hooks/useSavedMatch';
+import {liveOutcome} from './summary/outcome';
+import {SummaryPage} from './summary/SummaryPage';
+
+interface MatchSummaryProps {
+  match: Match;
+  /** Shown above the results. */
+  notice?: ReactNode;
+  /** What to do next, kept in view. */
+  actions?: ReactNode;
+  onHome(): void;
+}
+
+/** The summary of a match that may still be going on for others. */
+export function MatchSummary({
+  match,
+  ...page
+}: MatchSummaryProps): ReactElement {
+  const state = useMatchState(match, whole => whole);
+  useSavedMatch(match);
+  useBackButton(page.onHome);
+  return (
+    <SummaryPage
+      outcome={liveOutcome(state, match.profileIds)}
+      onBack={page.onHome}
+      {...page}
+    />
+  );
+}

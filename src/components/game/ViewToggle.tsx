@@ -1,0 +1,125 @@
+import Calculator from 'lucide-react-native/icons/calculator';
+import Shapes from 'lucide-react-native/icons/shapes';
+import {useEffect, useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {PIECE_COUNT} from '../../config/limits';
+import {RETURN_TO_QUESTION_MS} from '../../config/timing';
+import {COLORS, RADIUS, SPACE} from '../../config/tokens';
+import type {PanelView} from '../../hooks/useToggledView';
+import {Springy} from '../common/Springy';
+import {useTone, type Icon, type Tone} from '../common/tones';
+import {Words} from '../common/Words';
+import {Pulse} from '../puzzle/Pulse';
+import {usePieces} from './side';
+
+interface ViewTabProps {
+  label: string;
+  icon: Icon;
+  chosen: boolean;
+  /** Asks to be pressed next. */
+  calling?: boolean;
+  count?: number;
+  onPress(): void;
+}
+
+function ViewTab({
+  label,
+  icon: Glyph,
+  chosen,
+  calling = false,
+  count = 0,
+  onPress,
+}: ViewTabProps): ReactElement {
+  const resting: Tone = calling ? 'sun' : 'quiet';
+  const {face, ink} = useTone(chosen ? 'lilac' : resting);
+  return (
+    <Springy
+      role="tab"
+      aria-selected={chosen}
+      label={label}
+      onPress={onPress}
+      style={[styles.tab, face]}>
+      <Pulse active={calling && !chosen} style={styles.content}>
+        <Glyph size={26} color={ink} strokeWidth={2.5} />
+        {count > 0 && (
+          <View style={styles.count}>
+            <Words variant="strong" color={COLORS.ink} allowFontScaling={false}>
+              {count}
+            </Words>
+          </View>
+        )}
+      </Pulse>
+      {chosen && <View style={styles.underline} />}
+    </Springy>
+  );
+}
+
+interface ViewToggleProps {
+  view: PanelView;
+  onShow(view: PanelView): void;
+}
+
+/** Question or puzzle, for a half too small for both. It counts the pieces waiting. */
+export function ViewToggle({view, onShow}: ViewToggleProps): ReactElement {
+  const {t} = useTranslation();
+  const {placed, held} = usePieces();
+  const waiting = held.length;
+
+  // With the tray emptied there is nothing to do but earn the next piece.
+  const waitingBefore = useRef(waiting);
+  useEffect(() => {
+    const emptied = waiting === 0 && waitingBefore.current > 0;
+    waitingBefore.current = waiting;
+    if (emptied && view === 'puzzle') {
+      const timer = setTimeout(() => onShow('question'), RETURN_TO_QUESTION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [waiting, view, onShow]);
+
+  return (
+    <View role="tablist" style={styles.toggle}>
+      <ViewTab
+        label={t('game.toggle.question')}
+        icon={Calculator}
+        chosen={view === 'question'}
+        onPress={() => onShow('question')}
+      />
+      <ViewTab
+        label={t('game.toggle.puzzle', {count: waiting})}
+        icon={Shapes}
+        chosen={view === 'puzzle'}
+        calling={placed.length + waiting === PIECE_COUNT}
+        count={waiting}
+        onPress={() => onShow('puzzle')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {flex: 1.3, flexDirection: 'row', gap: SPACE.xs},
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+  },
+  content: {flexDirection: 'row', alignItems: 'center', gap: SPACE.xs},
+  count: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    backgroundColor: COLORS.white,
+  },
+  underline: {
+    position: 'absolute',
+    bottom: 1,
+    width: 28,
+    height: 3,
+    borderRadius: 2,
+    backgroundColor: COLORS.ink,
+  },
+});

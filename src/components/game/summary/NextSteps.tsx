@@ -1,0 +1,75 @@
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Users from 'lucide-react-native/icons/users';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {findTangram} from '../../../config/catalogue';
+import {useAppStore, useStored} from '../../../hooks/useAppStore';
+import {figureAfter} from '../../../progress/nextFigure';
+import {Pill} from '../../common/Pill';
+import {useScreens} from '../../layout/navigation';
+
+interface NextStepsProps {
+  profileIds: string[];
+  tangramId: string;
+}
+
+/** After a game on this device: on to an unsolved figure, or hand the device over. */
+export function NextSteps({
+  profileIds,
+  tangramId,
+}: NextStepsProps): ReactElement {
+  const {t} = useTranslation();
+  const screens = useScreens();
+  const store = useAppStore();
+  const isShared = useStored(
+    ({profiles}) => profiles.length > profileIds.length,
+  );
+  const playNext = (): void => {
+    const {players} = store.state.getState();
+    const solved = profileIds.map(
+      id => players[id]?.summary.learning.solvedFigures ?? [],
+    );
+    screens.replace('Game', {
+      profileIds,
+      tangramId: figureAfter(tangramId, solved).id,
+    });
+  };
+  // A fresh stack, so that Back never leads into the last child's screens.
+  const handOver = (): void =>
+    screens.reset({index: 1, routes: [{name: 'Home'}, {name: 'WhoPlays'}]});
+  return (
+    <>
+      <Pill
+        big
+        tone="sun"
+        icon={Play}
+        label={t('game.summary.nextPuzzle')}
+        onPress={playNext}
+      />
+      {isShared && (
+        <Pill
+          icon={Users}
+          label={t('game.summary.nextPlayer')}
+          onPress={handOver}
+        />
+      )}
+    </>
+  );
+}
+
+export function Replay({
+  profileIds,
+  tangramId,
+}: NextStepsProps): ReactElement | null {
+  const {t} = useTranslation();
+  const screens = useScreens();
+  return findTangram(tangramId) ? (
+    <Pill
+      tone="sun"
+      icon={RotateCcw}
+      label={t('game.summary.replay')}
+      onPress={() => screens.replace('Game', {profileIds, tangramId})}
+    />
+  ) : null;
+}
