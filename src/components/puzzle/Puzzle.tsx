@@ -8,7 +8,7 @@ import {useSnapCues} from './useSnapCues';
 import {useTable, type TableProps} from './useTable';
 
 interface PuzzleProps extends TableProps {
-  /** Shows the drag with each new piece, until the player has moved one. */
+  /** Shows the drag with the first piece, and again if the tray fills untouched. */
   showDemo?: boolean;
   /** Adds a "Give piece" button. */
   onGive?(piece: HeldPiece): void;

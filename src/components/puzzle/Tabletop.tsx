@@ -2,16 +2,13 @@ import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {PIECE_COUNT} from '../../config/limits';
 import {useComfort} from '../../hooks/useComfort';
 import type {Size} from '../../hooks/useMeasuredSize';
 import {slotFor} from '../../tangram/hints';
 import {boundsOf, centroidOf} from '../../tangram/pieces';
-import {
-  offersHint,
-  selectedTile,
-  tileInHand,
-  type Table,
-} from '../../tangram/table';
+import {offersHint, selectedTile} from '../../tangram/table';
+import {isHeld} from '../../tangram/tiles';
 import type {HeldPiece, Tangram} from '../../types/tangram';
 import {Board} from './Board';
 import {Caption} from './Caption';
@@ -21,7 +18,7 @@ import {layOutPuzzle, toScreen} from './layout';
 import {Marks} from './Marks';
 import {touchTargetsOf} from './spots';
 import {TileLayer} from './TileLayer';
-import {TOOL_NAMES, ToolButtons, type ToolName} from './ToolButtons';
+import {TOOL_NAMES, ToolButtons} from './ToolButtons';
 import {Tray} from './Tray';
 import {usePuzzleMoves} from './usePuzzleMoves';
 import type {LiveTable} from './useTable';
@@ -37,13 +34,6 @@ interface TabletopProps {
   showDemo: boolean;
   onGive?(piece: HeldPiece): void;
   onTouching?(touching: boolean): void;
-}
-
-function suggestedTool(table: Table): ToolName | undefined {
-  if (table.correction) {
-    return table.correction === 'tap' ? undefined : table.correction;
-  }
-  return offersHint(table) ? 'hint' : undefined;
 }
 
 /** The puzzle, laid out in a box of known size. */
@@ -73,12 +63,9 @@ export function Tabletop({
   const targets = useMemo(() => touchTargetsOf(tiles, layout), [tiles, layout]);
   const {gesture, grip} = useTileTouches(targets, moves.onTouch, onTouching);
 
-  const inHand = tileInHand(table);
-  const demoSlot =
-    showDemo &&
-    inHand &&
-    tiles.every(({drops}) => drops === 0) &&
-    slotFor(inHand, guide);
+  const held = tiles.filter(isHeld);
+  const untouched = held.length > 0 && tiles.every(({drops}) => drops === 0);
+  const demoSlot = showDemo && untouched && slotFor(held[0], guide);
   const subject = hintedSlots.map(centroidOf)[0] ?? selectedTile(table)?.centre;
   return (
     <>
@@ -97,8 +84,8 @@ export function Tabletop({
             <Marks table={table} layout={layout} grip={grip} />
             {demoSlot && (
               <DragDemo
-                key={inHand.id}
-                tile={inHand}
+                key={held.length < PIECE_COUNT ? 'first piece' : 'full tray'}
+                tile={held[0]}
                 slot={demoSlot}
                 layout={layout}
                 grip={grip}
@@ -117,8 +104,9 @@ export function Tabletop({
       </GestureDetector>
       <ToolButtons
         frames={layout.tools}
-        disabled={!inHand}
-        suggested={suggestedTool(table)}
+        disabled={held.length === 0}
+        correction={table.correction}
+        offersHint={offersHint(table)}
         onTool={moves.onTool}
       />
       <Caption

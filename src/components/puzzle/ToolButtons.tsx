@@ -7,6 +7,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, RADIUS} from '../../config/tokens';
+import type {Correction} from '../../tangram/aim';
 import type {Bounds} from '../../tangram/pieces';
 import {RoundButton} from '../common/RoundButton';
 import {frameOf} from './layout';
@@ -28,15 +29,17 @@ export const TOOL_NAMES = Object.keys(ICONS) as ToolName[];
 interface ToolButtonsProps {
   frames: readonly Bounds[];
   disabled: boolean;
-  /** The button that would help now. */
-  suggested?: ToolName;
+  /** These light up the buttons that would help now. */
+  correction?: Correction;
+  offersHint: boolean;
   onTool(tool: ToolName): void;
 }
 
 export const ToolButtons = memo(function Tools({
   frames,
   disabled,
-  suggested,
+  correction,
+  offersHint,
   onTool,
 }: ToolButtonsProps): ReactElement {
   const {t} = useTranslation();
@@ -44,7 +47,8 @@ export const ToolButtons = memo(function Tools({
     <>
       {frames.map((frame, index) => {
         const tool = TOOL_NAMES[index];
-        const lit = tool === suggested && !disabled;
+        const lit =
+          !disabled && (tool === 'hint' ? offersHint : tool === correction);
         const usualTone = tool === 'give' ? 'sky' : 'quiet';
         return (
           <View key={tool} style={frameOf(frame)}>

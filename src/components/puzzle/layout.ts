@@ -141,7 +141,12 @@ export function layOutPuzzle(
   return {
     board,
     tray,
-    cells: spread(tray, PIECE_COUNT, sizes.cell),
+    // On a zoomed display the cells narrow a little, since a second row would cost the board more.
+    cells: spread(
+      tray,
+      PIECE_COUNT,
+      Math.min(sizes.cell, box.width / PIECE_COUNT),
+    ),
     tools: spread(tools, toolCount, sizes.tool),
     unit,
     origin: {
