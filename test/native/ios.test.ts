@@ -5,6 +5,7 @@ import xcode from 'xcode';
 import {name as appName} from '../../app.json';
 import {version} from '../../package.json';
 import {IOS_IMAGES} from '../../scripts/phones/resources';
+import {SERVICE_TYPE} from '../../src/config/network';
 import {FONTS} from '../../src/config/tokens';
 import {SOUND_NAMES} from '../../src/services/device';
 import {LANGUAGES} from '../../src/types/preferences';
@@ -89,7 +90,7 @@ it('explains only the permissions in use, in each language', () => {
 });
 
 it('may look for other players on the local network', () => {
-  expect(info.NSBonjourServices).toEqual(['_piecewise._tcp']);
+  expect(info.NSBonjourServices).toEqual([`_${SERVICE_TYPE}._tcp`]);
 });
 
 it('passes activity links on to the app', () => {
