@@ -3,6 +3,17 @@ import type {StyleProp, View, ViewStyle} from 'react-native';
 import type Svg from 'react-native-svg';
 import type {Files, Sharing} from './files';
 
+/** The seven pieces climb a scale. */
+export const SNAP_SOUNDS = [
+  'snap1',
+  'snap2',
+  'snap3',
+  'snap4',
+  'snap5',
+  'snap6',
+  'snap7',
+] as const;
+
 export const SOUND_NAMES = [
   'tap',
   'right',
@@ -11,14 +22,7 @@ export const SOUND_NAMES = [
   'gift',
   'badge',
   'solved',
-  // The seven pieces climb a scale.
-  'snap1',
-  'snap2',
-  'snap3',
-  'snap4',
-  'snap5',
-  'snap6',
-  'snap7',
+  ...SNAP_SOUNDS,
 ] as const;
 export type SoundName = (typeof SOUND_NAMES)[number];
 
