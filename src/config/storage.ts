@@ -12,6 +12,9 @@ export const CACHED_ROWS = 64;
 
 export const GAMES_PER_PAGE = 20;
 
+/** A list in view follows a long sync at this pace, not batch by batch. */
+export const REREAD_MS = 500;
+
 /** Long jobs take the store for this many rows at a time, then let play in. */
 export const ROWS_PER_TURN = 20;
 

@@ -1,7 +1,8 @@
 import {useCallback, useMemo, useState} from 'react';
 import type {GamePage, PlayedGame} from '../storage';
 import type {GameRecord} from '../types/game';
-import {useAppStore, useStored} from './useAppStore';
+import {useAppStore} from './useAppStore';
+import {useHistoryVersion} from './useHistoryVersion';
 import {useStoreRead, type Loaded} from './useStoreRead';
 
 export interface PastGames {
@@ -9,11 +10,6 @@ export interface PastGames {
   games: GameRecord[];
   /** Adds the next page. Absent once every game is listed. */
   loadMore?: () => void;
-}
-
-/** A player's totals are replaced whenever one of their games is stored. */
-function useHistoryVersion(profileId: string): unknown {
-  return useStored(state => state.totals[profileId]);
 }
 
 export function usePastGames(profileId: string): Loaded<PastGames> {

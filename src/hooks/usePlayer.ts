@@ -2,6 +2,7 @@ import {useCallback, useMemo} from 'react';
 import type {ProgressSummary} from '../progress';
 import type {OpenPlayer} from '../storage';
 import {useStored} from './useAppStore';
+import {useHistoryVersion} from './useHistoryVersion';
 import {useStoreRead, type Loaded} from './useStoreRead';
 
 /** Live. The value is undefined once the profile has been deleted. */
@@ -24,6 +25,6 @@ export function useSummaries(): Loaded<Record<string, ProgressSummary>> {
       store => store.readSummaries(Object.keys(store.state.getState().totals)),
       [],
     ),
-    useStored(state => state.totals),
+    useHistoryVersion(),
   );
 }

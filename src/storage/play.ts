@@ -116,7 +116,14 @@ export async function putStep(
 ): Promise<void> {
   const id = step.record.participant.profileId;
   const gameId = step.record.game.id;
-  await tx.load([ROWS.game(id, gameId), ROWS.logs(id, gameId, 0)]);
+  await tx.load([
+    ROWS.card(id),
+    ROWS.learning(id),
+    ROWS.outbox,
+    ROWS.snapshot,
+    ROWS.game(id, gameId),
+    ROWS.logs(id, gameId, 0),
+  ]);
   const summary = await readSummary(tx, id);
   const card = await readDerived(tx, ROWS.card(id));
   const entry = await stamped(

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import {LearningSchema, TotalsSchema} from '../progress';
+import {LearningSchema, TotalsSchema, type Learning} from '../progress';
 import {CountSchema, IdSchema, KeySchema, StampSchema} from '../types/fields';
 import {PreferencesSchema} from '../types/preferences';
-import {QuestionLogSchema} from '../types/question';
-import {ENTRY_SCHEMAS} from './entries';
+import {QuestionLogSchema, type QuestionLog} from '../types/question';
+import {ENTRY_SCHEMAS, type EntryOf} from './entries';
 
 export interface Row<T> {
   key: string;
@@ -95,22 +95,25 @@ export const ROWS = {
   outbox: derived('outbox', OutboxSchema),
   sync: derived('sync', SyncSchema),
   snapshot: derived('snapshot', SnapshotSchema),
-  team: (id: string) => row(`team/${id}`, ENTRY_SCHEMAS.team),
-  tombstone: (id: string) => row(`deleted/${id}`, ENTRY_SCHEMAS.tombstone),
-  profile: (id: string) =>
+  team: (id: string): Row<EntryOf<'team'>> =>
+    row(`team/${id}`, ENTRY_SCHEMAS.team),
+  tombstone: (id: string): Row<EntryOf<'tombstone'>> =>
+    row(`deleted/${id}`, ENTRY_SCHEMAS.tombstone),
+  profile: (id: string): Row<EntryOf<'profile'>> =>
     row(`${playerPrefix(id)}profile`, ENTRY_SCHEMAS.profile),
-  card: (id: string) => derived(`${playerPrefix(id)}card`, CardSchema),
-  learning: (id: string) =>
+  card: (id: string): Row<Card> =>
+    derived(`${playerPrefix(id)}card`, CardSchema),
+  learning: (id: string): Row<Learning> =>
     derived(`${playerPrefix(id)}learning`, LearningSchema),
-  contents: (id: string) =>
+  contents: (id: string): Row<Contents> =>
     derived(`${playerPrefix(id)}contents`, ContentsSchema),
-  month: (id: string, month: string) =>
+  month: (id: string, month: string): Row<string[]> =>
     derived(`${playerPrefix(id)}month/${month}`, MonthSchema),
-  game: (id: string, gameId: string) =>
+  game: (id: string, gameId: string): Row<EntryOf<'game'>> =>
     row(`${playerPrefix(id)}game/${gameId}`, ENTRY_SCHEMAS.game),
-  logs: (id: string, gameId: string, page: number) =>
+  logs: (id: string, gameId: string, page: number): Row<QuestionLog[]> =>
     row(`${playerPrefix(id)}logs/${gameId}/${page}`, LogPageSchema),
-  sticker: (id: string, tangramId: string) =>
+  sticker: (id: string, tangramId: string): Row<EntryOf<'sticker'>> =>
     row(`${playerPrefix(id)}sticker/${tangramId}`, ENTRY_SCHEMAS.sticker),
 };
 

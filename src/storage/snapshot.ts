@@ -33,7 +33,7 @@ export class Snapshot {
    * Merges the file into a store that is new or has lost rows. Until that has
    * run to its end, in this launch or a later one, the file is not replaced.
    */
-  async import(onStep: () => void): Promise<void> {
+  async import(afterBatch: () => Promise<void>): Promise<void> {
     const {db, files} = this;
     if ((await db.read(readSnapshotNote)).state !== 'importing') {
       return;
@@ -48,8 +48,7 @@ export class Snapshot {
         const read = present(batch.map(entriesOn));
         lost += batch.length - read.length;
         await db.read(tx => mergeAndQueue(tx, files, read.flat()));
-        await db.saved();
-        onStep();
+        await afterBatch();
       }
       if (lost > 0) {
         await db.turn(tx => tx.reportLoss(lost));

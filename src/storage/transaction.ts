@@ -76,8 +76,10 @@ export class Transaction {
 
   /** Undefined removes the row. */
   put<T>(row: Row<T>, value: T | undefined): void {
-    this.values.set(row.key, value);
-    this.changed.add(row.key);
+    if (!this.values.has(row.key) || this.values.get(row.key) !== value) {
+      this.values.set(row.key, value);
+      this.changed.add(row.key);
+    }
   }
 
   /** Changes what the screens see, once the turn is over. */

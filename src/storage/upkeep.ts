@@ -37,7 +37,7 @@ export class Upkeep {
     this.tidying = new Job(timers, UPKEEP_RETRY, async () => {
       await this.lull.wait();
       await snapshot
-        .import(() => this.hasProfiles() && this.onImported())
+        .import(() => this.paceImport())
         .finally(() => this.onImported());
       await catchUp(db, this.lull.wait);
       return snapshot.renew(this.lull.wait, this.hurried === 0);
@@ -85,6 +85,15 @@ export class Upkeep {
   /** Also ends a back-off. Does nothing without a cloud store. Never rejects. */
   async sync(): Promise<void> {
     await this.syncing?.run();
+  }
+
+  /** Launch waits for the first profiles, so until then nothing else may. */
+  private async paceImport(): Promise<void> {
+    if (this.hasProfiles()) {
+      this.onImported();
+      await this.db.saved();
+      await this.lull.wait();
+    }
   }
 
   private hasProfiles(): boolean {
