@@ -4,11 +4,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, RADIUS, SPACE} from '../../config/tokens';
+import {useFormats} from '../../hooks/useFormats';
 import type {RestoreGains} from '../../storage';
 import {Card} from '../common/Card';
 import {Notice} from '../common/Notice';
 import {Words} from '../common/Words';
-import {useMomentText} from './useMomentText';
 
 interface GainsCardProps {
   createdAt: string;
@@ -23,8 +23,8 @@ export function GainsCard({
   gains,
   hasChoices,
 }: GainsCardProps): ReactElement {
-  const {t, i18n} = useTranslation();
-  const momentText = useMomentText();
+  const {t} = useTranslation();
+  const formats = useFormats();
   // With choices below, the figures stay put so that nothing moves under a finger.
   const isNothingNew = !hasChoices && !Object.values(gains).some(Boolean);
   return (
@@ -40,7 +40,7 @@ export function GainsCard({
           {FIGURES.map(figure => (
             <View key={figure} accessible role="listitem" style={styles.figure}>
               <Words variant="title" color={COLORS.violet}>
-                {gains[figure].toLocaleString(i18n.language)}
+                {formats.number.format(gains[figure])}
               </Words>
               <Words variant="caption" centered>
                 {t(`backup.preview.${figure}`, {count: gains[figure]})}
@@ -56,7 +56,9 @@ export function GainsCard({
         <Words>{t('backup.preview.teams', {count: gains.teams})}</Words>
       )}
       <Words variant="caption" soft>
-        {t('backup.preview.madeAt', {when: momentText(createdAt)})}
+        {t('backup.preview.madeAt', {
+          when: formats.dateAndTime.format(new Date(createdAt)),
+        })}
       </Words>
     </Card>
   );

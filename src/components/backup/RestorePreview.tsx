@@ -6,6 +6,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {gainsOf, type RestorePlan} from '../../storage';
 import type {Profile} from '../../types/profile';
+import {toggled} from '../../utils/toggled';
 import {Card} from '../common/Card';
 import {HoldButton} from '../common/HoldButton';
 import {Pill} from '../common/Pill';
@@ -43,12 +44,7 @@ export function RestorePreview({
     .filter(({standing}) => standing === 'deleted')
     .map(({profile}) => profile);
 
-  const toggle = ({id}: Profile) =>
-    onAgree(
-      agreed.includes(id)
-        ? agreed.filter(each => each !== id)
-        : [...agreed, id],
-    );
+  const toggle = ({id}: Profile) => onAgree(toggled(agreed, id));
 
   function action(): ReactElement {
     if (gains.deleted > 0) {

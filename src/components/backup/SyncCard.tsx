@@ -4,18 +4,18 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppStore, useStored} from '../../hooks/useAppStore';
+import {useFormats} from '../../hooks/useFormats';
 import {Card} from '../common/Card';
 import {Notice} from '../common/Notice';
 import {Pill} from '../common/Pill';
 import {Words} from '../common/Words';
-import {useMomentText} from './useMomentText';
 
 /** Nothing at all, unless the app was given a cloud store. */
 export function SyncCard(): ReactElement | null {
   const {t} = useTranslation();
   const {upkeep} = useAppStore();
   const sync = useStored(stored => stored.sync);
-  const momentText = useMomentText();
+  const formats = useFormats();
   if (!sync) {
     return null;
   }
@@ -24,7 +24,9 @@ export function SyncCard(): ReactElement | null {
     <Card paper title={t('backup.sync.title')} icon={Cloud}>
       <Words variant="strong">
         {syncedAt
-          ? t('backup.sync.last', {when: momentText(syncedAt)})
+          ? t('backup.sync.last', {
+              when: formats.dateAndTime.format(new Date(syncedAt)),
+            })
           : t('backup.sync.never')}
       </Words>
       {state === 'unavailable' || state === 'newerFormat' ? (
