@@ -59,6 +59,7 @@ test('a press is heard only while sounds are on', async ({page}) => {
 });
 
 test('motion follows the device until a choice is made', async ({page}) => {
+  await page.emulateMedia({reducedMotion: 'no-preference'});
   await openSettings(page);
   await expect(shown(page, /^Lively is on/)).toBeVisible();
   await page.emulateMedia({reducedMotion: 'reduce'});
