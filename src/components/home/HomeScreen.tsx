@@ -11,6 +11,7 @@ import {useSafePadding} from '../../hooks/useSafePadding';
 import {useScene} from '../../hooks/useScene';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {PinResetNotice} from '../adults/PinResetNotice';
+import {SaveTroubleNotice} from '../backup/SaveTroubleNotice';
 import {EmptyState} from '../common/EmptyState';
 import {Pill} from '../common/Pill';
 import {RoundButton} from '../common/RoundButton';
@@ -56,6 +57,7 @@ export function HomeScreen(): ReactElement {
       </View>
       <View style={[styles.fill, beside && styles.beside]}>
         <ScrollView style={styles.fill} contentContainerStyle={styles.content}>
+          <SaveTroubleNotice />
           <PinResetNotice />
           {profiles.length === 0 ? (
             <EmptyState

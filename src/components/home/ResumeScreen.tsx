@@ -56,6 +56,7 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
           <FigureArt
             placements={tangram.targets}
             look="silhouette"
+            filled={record.placed}
             size={height * 0.34}
           />
           <Words soft centered>

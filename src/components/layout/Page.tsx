@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type {ReactElement, ReactNode, Ref} from 'react';
+import type {PropsWithChildren, ReactElement, ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {SPACE} from '../../config/tokens';
@@ -28,6 +28,10 @@ interface PageProps {
   scrollRef?: Ref<ScrollView>;
   onBack?(): void;
   children: ReactNode;
+}
+
+export function PageFooter({children}: PropsWithChildren): ReactElement {
+  return <View style={[styles.column, styles.footer]}>{children}</View>;
 }
 
 /** The frame of a screen: a way back, a title, content, and a footer. */
@@ -75,9 +79,7 @@ export function Page({
             {children}
           </ScrollView>
         )}
-        {footer ? (
-          <View style={[styles.column, styles.footer]}>{footer}</View>
-        ) : null}
+        {footer ? <PageFooter>{footer}</PageFooter> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,9 +1,9 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SPACE} from '../../config/tokens';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useSteadyCallback} from '../../hooks/useSteadyCallback';
 import type {Profile} from '../../types/profile';
+import {fitTiles, TILE_GAP} from '../layout/fitTiles';
 import {PAGE_GUTTER, PAGE_MAX_WIDTH} from '../layout/Page';
 import {ProfileTile} from './ProfileTile';
 
@@ -33,11 +33,7 @@ export function ProfileGrid({
   const press = useSteadyCallback(onPress);
   const leastTile =
     (profiles.length <= FAMILY_SIZE ? 128 : 88) * (screen.tablet ? 1.3 : 1);
-  const columns = Math.max(
-    1,
-    Math.floor((width + SPACE.sm) / (leastTile + SPACE.sm)),
-  );
-  const tileWidth = Math.floor((width + SPACE.sm) / columns - SPACE.sm);
+  const {columns, width: tileWidth} = fitTiles(width, leastTile);
   return (
     <View
       style={[styles.grid, profiles.length < columns && styles.centered]}
@@ -59,6 +55,6 @@ export function ProfileGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP},
   centered: {justifyContent: 'center'},
 });

@@ -1,4 +1,5 @@
 import type {ScreensFor} from '../layout/screenTypes';
+import {AlbumScreen} from './AlbumScreen';
 import {PickerScreen} from './PickerScreen';
 
 export type RewardsRoutes = {
@@ -6,4 +7,7 @@ export type RewardsRoutes = {
   Stickers: {profileId: string};
 };
 
-export const rewardsScreens: ScreensFor<RewardsRoutes> = {Picker: PickerScreen};
+export const rewardsScreens: ScreensFor<RewardsRoutes> = {
+  Picker: PickerScreen,
+  Stickers: AlbumScreen,
+};

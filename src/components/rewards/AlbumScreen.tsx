@@ -1,0 +1,105 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {TANGRAMS} from '../../config/catalogue';
+import {SPACE} from '../../config/tokens';
+import {useProfile} from '../../hooks/useAppStore';
+import {useFigureName} from '../../hooks/useFigureName';
+import {usePlayer} from '../../hooks/usePlayer';
+import type {Sticker} from '../../types/sticker';
+import {Words} from '../common/Words';
+import {useScreens, type ScreenProps} from '../layout/navigation';
+import {Page, PAGE_GUTTER} from '../layout/Page';
+import {Unready} from '../progress/Unready';
+import {TangramCat} from '../scenery/TangramCat';
+import {AlbumSlot} from './AlbumSlot';
+import {FigurePages} from './FigurePages';
+import {StickerDialog} from './StickerDialog';
+
+interface AlbumProps {
+  profileId: string;
+  stickers: readonly Sticker[];
+}
+
+function Album({profileId, stickers}: AlbumProps): ReactElement {
+  const {t} = useTranslation();
+  const screens = useScreens();
+  const nameOf = useFigureName();
+  const [opened, setOpened] = useState<{sticker: Sticker; figure: string}>();
+  const byFigure = new Map(
+    stickers.map(sticker => [sticker.tangramId, sticker]),
+  );
+  const newest = stickers.reduce<Sticker | undefined>(
+    (best, each) => (best && best.earnedAt > each.earnedAt ? best : each),
+    undefined,
+  );
+  return (
+    <>
+      <View style={styles.tally}>
+        <TangramCat pose={newest ? 'cheer' : 'point'} size={60} />
+        <Words variant={newest ? 'heading' : 'strong'} style={styles.words}>
+          {newest
+            ? t('rewards.album.collected', {
+                collected: stickers.length,
+                total: TANGRAMS.length,
+              })
+            : t('rewards.album.empty')}
+        </Words>
+      </View>
+      <FigurePages
+        solvedIds={new Set(byFigure.keys())}
+        startAt={newest?.tangramId}
+        renderFigure={(tangram, width) => {
+          const sticker = byFigure.get(tangram.id);
+          const press = (): void =>
+            sticker
+              ? setOpened({sticker, figure: nameOf(tangram)})
+              : screens.navigate('Game', {
+                  profileIds: [profileId],
+                  tangramId: tangram.id,
+                });
+          return (
+            <AlbumSlot
+              tangram={tangram}
+              sticker={sticker}
+              width={width}
+              onPress={press}
+            />
+          );
+        }}
+      />
+      {opened && (
+        <StickerDialog {...opened} onClose={() => setOpened(undefined)} />
+      )}
+    </>
+  );
+}
+
+export function AlbumScreen({route}: ScreenProps<'Stickers'>): ReactElement {
+  const {profileId} = route.params;
+  const {t} = useTranslation();
+  const player = usePlayer(profileId);
+  return (
+    <Page
+      fixed
+      title={t('rewards.album.title')}
+      scene={useProfile(profileId)?.scene}>
+      {player.status === 'ready' ? (
+        <Album profileId={profileId} stickers={player.value?.stickers ?? []} />
+      ) : (
+        <Unready read={player} failure={t('rewards.album.failed')} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  tally: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: PAGE_GUTTER,
+    paddingBottom: SPACE.md,
+  },
+  words: {flex: 1},
+});

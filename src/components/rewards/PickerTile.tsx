@@ -1,0 +1,80 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {COLORS, RADIUS, SPACE} from '../../config/tokens';
+import {useFigureName} from '../../hooks/useFigureName';
+import {difficultyMarkOf} from '../../tangram';
+import type {Tangram} from '../../types/tangram';
+import {ChosenMark} from '../common/ChosenMark';
+import {Springy} from '../common/Springy';
+import {Words} from '../common/Words';
+import {FigureArt} from '../puzzle/FigureArt';
+
+interface PickerTileProps {
+  tangram: Tangram;
+  solved: boolean;
+  width: number;
+  onPress(): void;
+}
+
+export function PickerTile({
+  tangram,
+  solved,
+  width,
+  onPress,
+}: PickerTileProps): ReactElement {
+  const {t} = useTranslation();
+  const figure = useFigureName()(tangram);
+  const mark = difficultyMarkOf(tangram);
+  const label = t(
+    solved ? 'rewards.picker.solved' : 'rewards.picker.unsolved',
+    {figure, mark: t(`rewards.picker.marks.${mark}`)},
+  );
+  return (
+    <Springy label={label} onPress={onPress} style={[styles.tile, {width}]}>
+      <FigureArt
+        placements={tangram.targets}
+        look={solved ? 'colour' : 'silhouette'}
+        size={Math.round(width * 0.72)}
+      />
+      <Words variant="caption" color={COLORS.ink} centered style={styles.name}>
+        {figure}
+      </Words>
+      <View style={styles.pips}>
+        {[1, 2, 3].map(pip => (
+          <View key={pip} style={[styles.pip, pip <= mark && styles.filled]} />
+        ))}
+      </View>
+      {solved && (
+        <View style={styles.corner}>
+          <ChosenMark />
+        </View>
+      )}
+    </Springy>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm,
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.md,
+    borderBottomWidth: 4,
+    borderColor: COLORS.paperEdge,
+    backgroundColor: COLORS.paper,
+  },
+  name: {flexGrow: 1, maxWidth: '100%'},
+  pips: {flexDirection: 'row', gap: 6},
+  pip: {
+    width: 8,
+    height: 8,
+    borderWidth: 1,
+    borderColor: COLORS.violet,
+    transform: [{rotate: '45deg'}],
+  },
+  filled: {backgroundColor: COLORS.violet},
+  corner: {position: 'absolute', top: 12, right: 12},
+});
