@@ -3,8 +3,9 @@ import type {Placement} from '../../src/types/tangram';
 
 type Polygon = readonly Point[];
 
-/** Far above the error of six decimals, and far below a pixel. */
-const TOLERANCE = 1e-4;
+/** Above the error of six decimals, and below what the solver takes as one point. */
+const TOLERANCE = 1e-5;
+const PROBE_DISTANCE = 0.01;
 const EIGHTH_TURNS = [0, 1, 2, 3, 4, 5, 6, 7];
 
 function sidesOf(polygon: Polygon): [Point, Point][] {
@@ -72,7 +73,7 @@ export function gapShows(
 /** Sides run at multiples of 45°, so one probe settles each eighth of a turn. */
 function probesInside(corner: Point, figure: readonly Polygon[]): boolean[] {
   return EIGHTH_TURNS.map(eighths => {
-    const step = turned({x: 100 * TOLERANCE, y: 0}, eighths + 0.5);
+    const step = turned({x: PROBE_DISTANCE, y: 0}, eighths + 0.5);
     const probe = {x: corner.x + step.x, y: corner.y + step.y};
     return figure.some(piece => piecesTouch(piece, [probe]));
   });
