@@ -1,0 +1,36 @@
+import Flag from 'lucide-react-native/icons/flag';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../../config/tokens';
+import type {GameTeam} from '../../game';
+import {useSurfaceColors} from '../common/surface';
+import {Words} from '../common/Words';
+
+interface TeamNameProps {
+  team: GameTeam;
+}
+
+/** No text lies on the colour, which another device may have chosen. */
+export function TeamName({team}: TeamNameProps): ReactElement {
+  const {text} = useSurfaceColors();
+  return (
+    <View style={styles.row}>
+      <View>
+        <Flag size={18} color={text} fill={team.color} strokeWidth={1.5} />
+      </View>
+      <Words variant="caption" numberOfLines={2} style={styles.name}>
+        {team.name}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+  },
+  name: {flexShrink: 1},
+});

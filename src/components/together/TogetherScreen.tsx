@@ -1,0 +1,104 @@
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Rows2 from 'lucide-react-native/icons/rows-2';
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../../config/tokens';
+import {useScreenSize} from '../../hooks/useScreenSize';
+import {useWifiAddress} from '../../hooks/useWifi';
+import {Card} from '../common/Card';
+import {Notice} from '../common/Notice';
+import {Pill} from '../common/Pill';
+import {Words} from '../common/Words';
+import {Columns} from '../layout/Columns';
+import {useScreens} from '../layout/navigation';
+import {Page} from '../layout/Page';
+import {SplitScreenArt, WifiArt} from './DeviceArt';
+
+interface WayToPlayProps {
+  way: 'here' | 'nearby';
+  children: ReactNode;
+}
+
+function WayToPlay({way, children}: WayToPlayProps): ReactElement {
+  const {t} = useTranslation();
+  const {width, height, tablet} = useScreenSize();
+  const Art = way === 'here' ? SplitScreenArt : WifiArt;
+  return (
+    <Card>
+      <Art
+        size={
+          tablet
+            ? Math.min(width / 7.5, 150)
+            : Math.min(height / 9, width / 4.2)
+        }
+      />
+      <View>
+        <Words variant="title" role="heading" centered>
+          {t(`together.${way}.title`)}
+        </Words>
+        <Words soft centered>
+          {t(`together.${way}.message`)}
+        </Words>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+export function TogetherScreen(): ReactElement {
+  const {t} = useTranslation();
+  const screens = useScreens();
+  const wifiOff = useWifiAddress() === null;
+
+  const here = (
+    <WayToPlay way="here">
+      <Pill
+        tone="sun"
+        icon={Rows2}
+        label={t('together.here.action')}
+        onPress={() => screens.navigate('SplitPlayers')}
+      />
+    </WayToPlay>
+  );
+  const nearby = (
+    <WayToPlay way="nearby">
+      {wifiOff ? (
+        <Notice kind="warning" icon={WifiOff} message={t('together.wifiOff')} />
+      ) : (
+        <View style={styles.pair}>
+          <Pill
+            tone="sky"
+            icon={RadioTower}
+            label={t('together.nearby.action')}
+            onPress={() => screens.navigate('HostPlayers')}
+            style={styles.grow}
+          />
+          <Pill
+            tone="mint"
+            icon={Wifi}
+            label={t('home.joinGame')}
+            onPress={() => screens.navigate('Join')}
+            style={styles.grow}
+          />
+        </View>
+      )}
+    </WayToPlay>
+  );
+
+  return (
+    <Page title={t('together.title')}>
+      <View style={[styles.grow, styles.middle]}>
+        <Columns first={here} second={nearby} />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
+  grow: {flexGrow: 1},
+  middle: {justifyContent: 'center'},
+});

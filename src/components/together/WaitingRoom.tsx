@@ -1,0 +1,50 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useKeepAwake} from '../../hooks/useKeepAwake';
+import {toRoomCode} from '../../network/addresses';
+import type {GuestView} from '../../network/guest';
+import type {Lobby} from '../../network/lobby';
+import type {Address} from '../../services/network';
+import {Notice} from '../common/Notice';
+import {Columns} from '../layout/Columns';
+import {Page} from '../layout/Page';
+import {GamePlan} from './GamePlan';
+import {RoomBanner} from './RoomBanner';
+import {SeatList} from './SeatList';
+import {useTrouble} from './useTrouble';
+
+interface WaitingRoomProps extends Pick<GuestView, 'connection'> {
+  address: Address;
+  lobby: Lobby;
+}
+
+/** The Lobby as a guest sees it. */
+export function WaitingRoom({
+  address,
+  lobby,
+  connection,
+}: WaitingRoomProps): ReactElement {
+  const {t} = useTranslation();
+  const trouble = useTrouble({connection});
+  useKeepAwake();
+  return (
+    <Page
+      title={t('together.guest.title')}
+      footer={
+        trouble?.notice ?? (
+          <Notice icon={Hourglass} message={t('together.guest.waiting')} />
+        )
+      }>
+      <Columns
+        first={
+          <>
+            <RoomBanner host={address.host} code={toRoomCode(address)} />
+            <GamePlan lobby={lobby} />
+          </>
+        }
+        second={<SeatList lobby={lobby} />}
+      />
+    </Page>
+  );
+}
