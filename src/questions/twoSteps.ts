@@ -63,7 +63,15 @@ function anySteps(
   random: Random,
 ): Steps | undefined {
   const [low, high] = span(seconds, fact => fact.operandA);
-  const results = firsts.map(pool => span(pool, resultOf));
+  // Most rows of large products overshoot, and would be searched for each joint.
+  const reaching = firsts.map(pool =>
+    pool.filter(
+      row =>
+        resultOf(rowFact(row, row.from)) <= high &&
+        resultOf(rowFact(row, row.to)) >= low,
+    ),
+  );
+  const results = reaching.map(pool => span(pool, resultOf));
   const joints = Array.from(
     {length: high - low + 1},
     (_, step) => low + step,
@@ -73,11 +81,11 @@ function anySteps(
   const start = wholeBetween(0, joints.length - 1, random);
   for (let step = 0; step < joints.length; step++) {
     const value = joints[(start + step) % joints.length];
-    const facts = rowsWith(seconds, 'operandA', value)
+    const firstStep = stepYielding(value, reaching, random);
+    const facts = (firstStep ? rowsWith(seconds, 'operandA', value) : [])
       .map(({skill, operandB}) => ({skill, operandA: value, operandB}))
       .filter(fact => !isResting(memory, fact));
-    const firstStep = facts.length > 0 && stepYielding(value, firsts, random);
-    if (firstStep) {
+    if (facts.length > 0) {
       return {...oneOf(facts, random), firstStep};
     }
   }
