@@ -1,7 +1,7 @@
 import {TOP_DIFFICULTY, TOP_TABLE} from '../config/limits';
 import {ENOUGH_FACTS} from '../config/questions';
 import type {Level, Skill} from '../types/profile';
-import {type FactRow, type Pool, poolSize, rowSize} from './pool';
+import {type FactRow, type Pool, poolSize} from './pool';
 
 /** Every fact of one skill that a level may ask. */
 export interface Band {

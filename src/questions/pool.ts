@@ -13,7 +13,7 @@ export interface FactRow {
 /** A set of facts that is never listed: 0–1000 has a million sums. */
 export type Pool = readonly FactRow[];
 
-export function rowSize({from, to}: FactRow): number {
+function rowSize({from, to}: FactRow): number {
   return to - from + 1;
 }
 
