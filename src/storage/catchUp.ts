@@ -22,10 +22,14 @@ async function playersBehind(tx: Transaction): Promise<string[]> {
   return players.filter((_, at) => cards[at]?.late);
 }
 
+/** Differs once the player has another answer, point or late record. */
+async function historyMark(tx: Transaction, id: string) {
+  const card = (await isPlayer(tx, id)) && (await tx.get(ROWS.card(id)));
+  return card && `${card.late}/${card.totals.score}/${card.lastAnswerAt}`;
+}
+
 async function rebuild(db: Database, id: string, onStep: OnStep) {
-  const cardText = async (tx: Transaction) =>
-    (await isPlayer(tx, id)) && JSON.stringify(await tx.get(ROWS.card(id)));
-  const before = await db.read(cardText);
+  const before = await db.read(tx => historyMark(tx, id));
   const lines = await db.turn(tx => readIndex(tx, id));
   const games: PlayedGame[] = [];
   for (const batch of inBatches(lines.map(gameIdOf), ROWS_PER_TURN)) {
@@ -33,8 +37,8 @@ async function rebuild(db: Database, id: string, onStep: OnStep) {
     await onStep(games.length / lines.length);
   }
   await db.read(async tx => {
-    // Whatever changed the card meanwhile has asked for another round.
-    if (before && before === (await cardText(tx))) {
+    // Whatever changed the history meanwhile has asked for another round.
+    if (before && before === (await historyMark(tx, id))) {
       const records = games.map(({record}) => record);
       await putRebuiltSummary(
         tx,

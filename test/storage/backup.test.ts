@@ -46,6 +46,31 @@ test('a preview says what a restore then adds, and changes nothing', async () =>
   );
 });
 
+test('a long history brings its fact grid, days and badges', async () => {
+  const size = {pupils: 1, games: 60, days: 50};
+  source = await new Tablet().launchWithSample(size);
+  await target.restore(await source.backUp());
+  const ids = [source.state.profiles[0].id];
+  expect(await target.store.readSummaries(ids)).toEqual(
+    await source.store.readSummaries(ids),
+  );
+});
+
+test('answers given while a summary is rebuilt are kept', async () => {
+  const size = {pupils: 1, games: 40, days: 50};
+  source = await new Tablet().launchWithSample(size);
+  const [{id}] = source.state.profiles;
+  const plan = await target.inspect(await source.backUp());
+  let answers = 400;
+  await target.store.backups.restore(plan, [], async () => {
+    (await target.startGame(id)).answer();
+    answers++;
+  });
+  await target.settle();
+  const {totals, learning} = target.state.players[id]!.summary;
+  expect([totals.answered, learning.memory.asked]).toEqual([answers, answers]);
+});
+
 test('restoring twice adds nothing', async () => {
   await target.restore(file);
   const once = target.everyByte();

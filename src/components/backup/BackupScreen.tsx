@@ -28,12 +28,12 @@ export function BackupScreen(): ReactElement {
           <>
             <OpenBackupCard onPlan={setPlan} />
             <SyncCard />
-            <Card title={t('backup.deviceBackup.title')} icon={Smartphone}>
-              <Words soft>{t('backup.deviceBackup.about')}</Words>
-            </Card>
           </>
         }
       />
+      <Card title={t('backup.deviceBackup.title')} icon={Smartphone}>
+        <Words soft>{t('backup.deviceBackup.about')}</Words>
+      </Card>
     </Page>
   );
 }

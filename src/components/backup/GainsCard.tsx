@@ -18,12 +18,21 @@ interface GainsCardProps {
 
 const FIGURES = ['players', 'games', 'answers', 'stickers'] as const;
 
+/** A backup may be last year's. */
+const WITH_YEAR = {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+} as const;
+
 export function GainsCard({
   createdAt,
   gains,
   hasChoices,
 }: GainsCardProps): ReactElement {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const formats = useFormats();
   // With choices below, the figures stay put so that nothing moves under a finger.
   const isNothingNew = !hasChoices && !Object.values(gains).some(Boolean);
@@ -57,7 +66,7 @@ export function GainsCard({
       )}
       <Words variant="caption" soft>
         {t('backup.preview.madeAt', {
-          when: formats.dateAndTime.format(new Date(createdAt)),
+          when: new Date(createdAt).toLocaleString(i18n.language, WITH_YEAR),
         })}
       </Words>
     </Card>

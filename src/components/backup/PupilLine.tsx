@@ -32,28 +32,28 @@ function changesTo({standing, news}: PupilInBackup, t: TFunction): string[] {
 /** What a restore would change for one pupil. */
 export function PupilLine({pupil}: PupilLineProps): ReactElement {
   const {t} = useTranslation();
-  const changes = changesTo(pupil, t);
   return (
     <View accessible style={styles.line}>
       <Portrait avatar={pupil.profile.avatar} size={44} />
       <View style={styles.words}>
         <Words variant="strong">{pupil.profile.name}</Words>
-        {changes.map(change => (
+        {changesTo(pupil, t).map(change => (
           <Words key={change} variant="caption" color={COLORS.leaf}>
             {change}
           </Words>
         ))}
-        {changes.length === 0 && (
-          <Words variant="caption" soft>
-            {t('backup.preview.upToDate')}
-          </Words>
-        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', alignItems: 'center', gap: SPACE.md},
+  line: {
+    flexGrow: 1,
+    flexBasis: 200,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+  },
   words: {flex: 1},
 });

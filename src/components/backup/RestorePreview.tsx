@@ -4,6 +4,8 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../../config/tokens';
 import {gainsOf, type RestorePlan} from '../../storage';
 import type {Profile} from '../../types/profile';
 import {toggled} from '../../utils/toggled';
@@ -39,10 +41,14 @@ export function RestorePreview({
   const pupils = [...plan.pupils].sort((one, other) =>
     collator.compare(one.profile.name, other.profile.name),
   );
-  const staying = pupils.filter(({standing}) => standing !== 'deleted');
+  const changing = pupils.filter(
+    ({standing, news}) =>
+      standing !== 'deleted' && Object.values(news).some(Boolean),
+  );
   const offered = pupils
     .filter(({standing}) => standing === 'deleted')
     .map(({profile}) => profile);
+  const unchanged = pupils.length - changing.length - offered.length;
 
   const toggle = ({id}: Profile) => onAgree(toggled(agreed, id));
 
@@ -98,19 +104,26 @@ export function RestorePreview({
   return (
     <Page
       title={t('backup.preview.title')}
-      narrow={staying.length === 0}
+      narrow={changing.length === 0}
       onBack={onClose}
       footer={action()}>
-      {staying.length === 0 ? (
+      {changing.length === 0 ? (
         choices
       ) : (
         <Columns
           first={choices}
           second={
             <Card paper title={t('backup.preview.who')} icon={Users}>
-              {staying.map(pupil => (
-                <PupilLine key={pupil.profile.id} pupil={pupil} />
-              ))}
+              <View style={styles.pupils}>
+                {changing.map(pupil => (
+                  <PupilLine key={pupil.profile.id} pupil={pupil} />
+                ))}
+              </View>
+              {unchanged > 0 && (
+                <Words soft>
+                  {t('backup.preview.unchanged', {count: unchanged})}
+                </Words>
+              )}
             </Card>
           }
         />
@@ -118,3 +131,7 @@ export function RestorePreview({
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  pupils: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md},
+});
