@@ -1,5 +1,8 @@
 import {defineConfig} from '@playwright/test';
-import {launchOptions, PORT} from './test/e2e/support/chromium';
+import {DEV_PORT, launchOptions, PORT} from './test/e2e/support/chromium';
+
+// Lets Vite release its lock on the project.
+const gracefulShutdown = {signal: 'SIGTERM', timeout: 5000} as const;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -20,9 +23,17 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions,
   },
-  webServer: {
-    command: `npm run -s preview:build && npm run -s preview:serve -- --port ${PORT} --strictPort`,
-    url: `http://127.0.0.1:${PORT}`,
-    timeout: 180_000,
-  },
+  webServer: [
+    {
+      command: `npm run -s preview:build && npm run -s preview:serve -- --port ${PORT} --strictPort`,
+      url: `http://127.0.0.1:${PORT}`,
+      gracefulShutdown,
+    },
+    {
+      command: `npm run -s dev -- --port ${DEV_PORT} --strictPort`,
+      url: `http://127.0.0.1:${DEV_PORT}`,
+      reuseExistingServer: true,
+      gracefulShutdown,
+    },
+  ],
 });

@@ -6,7 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Piecewise</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="../assets/icon.svg" />
     <link rel="stylesheet" href="./fonts.css" />
     <style>
       html,

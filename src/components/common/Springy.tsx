@@ -1,6 +1,10 @@
 import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, type ViewProps} from 'react-native';
-import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  PointerType,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -12,6 +16,8 @@ import {TOUCH_SIZE} from '../../config/tokens';
 import {useCues} from '../../hooks/useCues';
 import {useSteadyCallback} from '../../hooks/useSteadyCallback';
 import {activationProps} from './activation';
+
+const {KEY} = PointerType;
 
 export interface SpringyProps extends ViewProps {
   /** What a screen reader says. */
@@ -59,9 +65,12 @@ export function Springy({
           'worklet';
           scale.value = 0.94;
         },
-        onActivate: () => {
+        onActivate: ({pointerType}) => {
           'worklet';
-          scheduleOnRN(press);
+          // The gesture hears keys too, but `activationProps` has answered those.
+          if (pointerType !== KEY) {
+            scheduleOnRN(press);
+          }
         },
         onFinalize: () => {
           'worklet';

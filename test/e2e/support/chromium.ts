@@ -4,6 +4,9 @@ import {delimiter, join} from 'node:path';
 
 export const PORT = Number(process.env.PORT ?? 4173);
 
+/** By default the port of `npm run dev`, since Vite allows a project one dev server. */
+export const DEV_PORT = PORT + 1000;
+
 function findChromium(): string {
   const found =
     process.env.CHROMIUM ??
