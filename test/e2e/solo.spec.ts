@@ -93,7 +93,9 @@ test('check 5: placing seven pieces ends the game with +100 and a sticker', asyn
   await expect(page.getByRole('listitem').first()).toContainText(
     `You said ${wrongValue(wrong[0])}`,
   );
-  await expect(shown(page, 'Sticker earned')).toBeVisible();
+
+  await button(page, 'Stickers').tap();
+  await expect(button(page, 'Cat sticker')).toBeVisible();
 });
 
 test('the summary leads to an unsolved figure in one tap, or to the next player', async ({

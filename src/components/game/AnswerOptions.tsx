@@ -31,10 +31,10 @@ export function AnswerOptions({
       }
       digits={Math.max(...texts.map(text => text.length))}
       layout={layout}
-      renderKey={(value, fontSize, column) => (
+      renderKey={(value, fontSize) => (
         <AnswerKey
           silent
-          key={column}
+          key={value}
           value={value}
           tone={Number(value) === won ? 'mint' : 'sky'}
           fontSize={fontSize}

@@ -31,8 +31,8 @@ const SHARDS = PIECE_KINDS.map((kind, first) => ({
       const reach = index % 2 === 0 ? 1 : 0.8;
       return {
         piece: index % 3 === 0 ? 'medTri' : 'smallTri',
-        x: 14 * reach * Math.cos(angle),
-        y: 5.5 * reach * Math.sin(angle),
+        x: 10 * reach * Math.cos(angle),
+        y: 5 * reach * Math.sin(angle),
         rotation: index * 135,
         flipped: false,
       };
@@ -42,7 +42,7 @@ const SHARDS = PIECE_KINDS.map((kind, first) => ({
 
 const Shards = memo(function ShardArt(): ReactElement {
   return (
-    <Svg width="100%" height="100%" viewBox="-16 -7 32 14">
+    <Svg width="100%" height="100%" viewBox="-11 -7 22 14">
       {SHARDS.map(({color, path}) => (
         <Path key={color} d={path} fill={color} />
       ))}
@@ -64,7 +64,7 @@ export function Burst({playing}: BurstProps): ReactElement {
   }, [playing, progress]);
   const flight = useAnimatedStyle(() => ({
     opacity: interpolate(progress.value, [0, 0.85, 1], [1, 1, 0]),
-    transform: [{scale: interpolate(progress.value, [0, 1], [0.5, 1])}],
+    transform: [{scale: interpolate(progress.value, [0, 1], [0.6, 1.25])}],
   }));
   return (
     <Animated.View aria-hidden style={[styles.burst, flight]}>
@@ -78,8 +78,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -48,
     bottom: -48,
-    left: 0,
-    right: 0,
+    // Fully grown, it is as wide as its parent.
+    left: '10%',
+    right: '10%',
     pointerEvents: 'none',
   },
 });

@@ -5,7 +5,7 @@ import {SPACE, TOUCH_SIZE} from '../../config/tokens';
 import type {Size} from '../../hooks/useMeasuredSize';
 import type {Placement} from '../../types/tangram';
 import {Words} from '../common/Words';
-import {FigureArt} from '../puzzle/FigureArt';
+import {StickerArt} from '../rewards/StickerArt';
 import {PlayerBar} from './PlayerBar';
 
 interface FinishedPanelProps {
@@ -25,9 +25,8 @@ export function FinishedPanel({
     <>
       <PlayerBar onLeave={onLeave} />
       <View style={styles.middle}>
-        <FigureArt
-          placements={placed}
-          look="colour"
+        <StickerArt
+          placed={placed}
           size={Math.min(size.width * 0.42, (size.height - TOUCH_SIZE) * 0.8)}
         />
         <View style={styles.words}>

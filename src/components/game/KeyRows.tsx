@@ -10,7 +10,7 @@ interface KeyRowsProps {
   /** The most digits that any one key shows. */
   digits: number;
   layout: PanelLayout;
-  renderKey(value: string, fontSize: number, column: number): ReactElement;
+  renderKey(value: string, fontSize: number): ReactElement;
 }
 
 /** The widest digit of the app's font, as a share of the font size. */
@@ -46,7 +46,7 @@ export function KeyRows({
       style={{height: answersHeight, gap}}>
       {rows.map((row, index) => (
         <View key={index} style={[styles.row, {gap}]}>
-          {row.map((value, column) => renderKey(value, fontSize, column))}
+          {row.map(value => renderKey(value, fontSize))}
         </View>
       ))}
     </View>

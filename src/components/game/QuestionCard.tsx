@@ -1,9 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {COLORS, RADIUS, SPACE, TOUCH_SIZE} from '../../config/tokens';
+import {COLORS, SPACE, TOUCH_SIZE} from '../../config/tokens';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {Size} from '../../hooks/useMeasuredSize';
 import type {Turn} from '../../hooks/useQuestionTurn';
@@ -13,6 +12,7 @@ import {Card} from '../common/Card';
 import {RoundButton} from '../common/RoundButton';
 import {MathSentence} from '../teaching/MathSentence';
 import {Burst} from './Burst';
+import {RightBadge} from './RightBadge';
 
 interface VoiceProps {
   text?: string;
@@ -38,7 +38,6 @@ interface QuestionCardProps extends Turn, Size {
   inView: boolean;
 }
 
-const TICK = <Check size={22} color={COLORS.white} strokeWidth={4} />;
 const RIGHT_FILL = '#D2F8E4';
 
 export function QuestionCard({
@@ -60,6 +59,7 @@ export function QuestionCard({
   return (
     <View role="status">
       <Card paper style={[styles.card, {width, height}, right && styles.right]}>
+        <Burst playing={right} />
         <View testID={result ? 'answered' : 'question'} style={styles.sentence}>
           <MathSentence
             question={question}
@@ -71,14 +71,7 @@ export function QuestionCard({
         </View>
         {speaks && <Voice text={inView && !right ? words : undefined} />}
       </Card>
-      <Burst playing={right} />
-      <View
-        role="img"
-        aria-label={t('game.right')}
-        aria-hidden={!right}
-        style={[styles.tick, !right && styles.unseen]}>
-        {TICK}
-      </View>
+      <RightBadge shown={right} />
     </View>
   );
 }
@@ -93,16 +86,4 @@ const styles = StyleSheet.create({
   },
   right: {backgroundColor: RIGHT_FILL, borderColor: COLORS.mint},
   sentence: {flex: 1, alignItems: 'center'},
-  tick: {
-    position: 'absolute',
-    top: -6,
-    right: -4,
-    padding: SPACE.xs,
-    borderWidth: 2,
-    borderColor: COLORS.white,
-    borderRadius: RADIUS.pill,
-    backgroundColor: COLORS.leaf,
-    pointerEvents: 'none',
-  },
-  unseen: {opacity: 0},
 });

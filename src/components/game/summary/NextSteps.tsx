@@ -3,7 +3,9 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {findTangram} from '../../../config/catalogue';
+import {RADIUS, SPACE} from '../../../config/tokens';
 import {useAppStore, useStored} from '../../../hooks/useAppStore';
 import {figureAfter} from '../../../progress/nextFigure';
 import {Pill} from '../../common/Pill';
@@ -39,22 +41,24 @@ export function NextSteps({
   const handOver = (): void =>
     screens.reset({index: 1, routes: [{name: 'Home'}, {name: 'WhoPlays'}]});
   return (
-    <>
+    <View style={styles.steps}>
+      {isShared && (
+        <Pill
+          icon={Users}
+          label={t('game.summary.nextPlayer')}
+          onPress={handOver}
+          style={styles.aside}
+        />
+      )}
       <Pill
         big
         tone="sun"
         icon={Play}
         label={t('game.summary.nextPuzzle')}
         onPress={playNext}
+        style={styles.main}
       />
-      {isShared && (
-        <Pill
-          icon={Users}
-          label={t('game.summary.nextPlayer')}
-          onPress={handOver}
-        />
-      )}
-    </>
+    </View>
   );
 }
 
@@ -73,3 +77,10 @@ export function Replay({
     />
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  // One row where the words fit; otherwise the main step goes on top.
+  steps: {flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACE.sm},
+  aside: {flexGrow: 1, paddingHorizontal: SPACE.sm, borderRadius: RADIUS.pill},
+  main: {flexGrow: 3, paddingHorizontal: SPACE.md},
+});

@@ -12,6 +12,7 @@ import {Pill} from '../../common/Pill';
 import {Words} from '../../common/Words';
 import {useScreens} from '../../layout/navigation';
 import {FigureArt} from '../../puzzle/FigureArt';
+import {StickerArt} from '../../rewards/StickerArt';
 
 interface StickerPrizeProps {
   tangram: Tangram;
@@ -33,9 +34,8 @@ export function StickerPrize({
   const {width, tablet} = useScreenSize();
   return (
     <Card style={styles.prize}>
-      <FigureArt
-        placements={placed}
-        look="colour"
+      <StickerArt
+        placed={placed}
         size={Math.min(width * (tablet ? 0.19 : 0.36), 220)}
       />
       <View style={styles.words}>

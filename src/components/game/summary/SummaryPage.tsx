@@ -120,10 +120,14 @@ export function SummaryPage({
             <>
               {figure}
               {cards}
-              {badges}
             </>
           }
-          second={reviews}
+          second={
+            <>
+              {badges}
+              {reviews}
+            </>
+          }
         />
       )}
     </Page>
