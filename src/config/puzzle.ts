@@ -5,8 +5,8 @@ export const SNAP_SHARE = 0.08;
  * Rim lengths, in square sides, that part the three difficulty marks. The big
  * square's rim is 11.3, and seven pieces lying apart have 34.1.
  */
-export const EASY_RIM = 20;
-export const HARD_RIM = 16;
+export const EASY_RIM = 19.5;
+export const HARD_RIM = 16.6;
 
 /** Drops that fit nowhere, in a row, before the hint button lights up. */
 export const MISSES_BEFORE_HINT = 3;

@@ -36,7 +36,8 @@ export function correctionFor(pose: Pose, slot: Pose): Correction {
   return turn > 0 ? 'turnRight' : 'turnLeft';
 }
 
-function slidOntoBoard(pose: Pose, centre: Point, board: Bounds): Point {
+/** The nearest centre at which the whole piece is on the board. */
+export function slidOntoBoard(pose: Pose, centre: Point, board: Bounds): Point {
   const piece = boundsOf([centredOn(pose, centre)]);
   const push = (start: 'x' | 'y', length: 'width' | 'height') =>
     Math.max(0, board[start] - piece[start]) +

@@ -3,10 +3,12 @@ import type {Placement} from '../types/tangram';
 import {
   correctionFor,
   landDropped,
+  slidOntoBoard,
   type Correction,
   type Ground,
   type Landing,
 } from './aim';
+import type {Bounds} from './pieces';
 import {isSameSlot, TURN_STEP, turnedBy, type Pose} from './poses';
 import {isHeld, type Tile} from './tiles';
 
@@ -58,6 +60,16 @@ export function withTiles(
     hint: hintHolds ? hint : undefined,
     misses: table.misses,
   };
+}
+
+/** Brings loose pieces back onto a board that has changed shape. */
+export function gatherOnto(table: Table, board: Bounds): Table {
+  const tiles = table.tiles.map(tile =>
+    isHeld(tile) && tile.centre
+      ? {...tile, centre: slidOntoBoard(tile.pose, tile.centre, board)}
+      : tile,
+  );
+  return {...table, tiles};
 }
 
 /** Selects a tile, as it now is. */

@@ -36,7 +36,7 @@ export function TileLayer({table, layout, grip}: TileLayerProps): ReactElement {
   return (
     <>
       {/* Not collapsed, so that the tiles' stacking stays among themselves. */}
-      <View collapsable={false} testID="tiles" style={StyleSheet.absoluteFill}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
         {table.tiles.map(tile => (
           <TileView
             key={tile.id}

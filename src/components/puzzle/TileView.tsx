@@ -43,7 +43,9 @@ export const TileView = memo(function MovingTile({
   const motion = useTileMotion(tile, {rest, entry, lure, grip});
   const frame = squareAround({x: 0, y: 0}, 2 * tileReach(pose.piece, unit));
   return (
-    <Animated.View style={[frameOf(frame), motion.stacking, motion.position]}>
+    <Animated.View
+      testID={`tile-${pose.piece}`}
+      style={[frameOf(frame), motion.stacking, motion.position]}>
       <Animated.View style={[StyleSheet.absoluteFill, motion.shadow]}>
         <TileShadow piece={pose.piece} unit={unit} />
       </Animated.View>

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 import {useCues} from '../../hooks/useCues';
 import {useSteadyCallback} from '../../hooks/useSteadyCallback';
 import {landDropped, landTapped, type Ground} from '../../tangram/aim';
@@ -7,6 +7,7 @@ import {centroidOf} from '../../tangram/pieces';
 import {isWithin} from '../../tangram/polygon';
 import {mirrored, turnedBy, type Pose} from '../../tangram/poses';
 import {
+  gatherOnto,
   handle,
   putDown,
   putInTray,
@@ -53,6 +54,11 @@ export function usePuzzleMoves(
   // Not part of the table, since picking a piece up must render nothing.
   const carriedId = useRef<string>(undefined);
   const ground: Ground = {open, drawn, ...snapGroundOf(layout)};
+
+  useLayoutEffect(
+    () => play(table => gatherOnto(table, snapGroundOf(layout).board)),
+    [play, layout],
+  );
 
   function tap(table: Table, tile: Tile): Table {
     cues.sound(tile.id === table.selectedId ? 'turn' : 'tap');
