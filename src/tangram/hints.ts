@@ -26,16 +26,12 @@ function largestHeld(tiles: readonly Tile[]): Tile | undefined {
 }
 
 /** The next step of help for the selected piece. The last step turns it. */
-export function nextHint(
-  table: Table,
-  guide: readonly Placement[],
-  ground: Ground,
-): Table {
+export function nextHint(table: Table, ground: Ground): Table {
   const tile =
     selectedTile(table) ??
     selectedTile({...table, selectedId: table.hint?.id}) ??
     largestHeld(table.tiles);
-  const slot = tile && slotFor(tile, guide);
+  const slot = tile && slotFor(tile, table.guide);
   if (!tile || !slot) {
     return table;
   }

@@ -1,5 +1,6 @@
 import {MISSES_BEFORE_HINT} from '../config/puzzle';
-import type {Placement} from '../types/tangram';
+import type {HelpLevel} from '../types/profile';
+import type {Placement, Tangram} from '../types/tangram';
 import {
   correctionFor,
   landDropped,
@@ -8,9 +9,17 @@ import {
   type Ground,
   type Landing,
 } from './aim';
+import {guidingSlots} from './arrangements';
 import type {Bounds} from './pieces';
-import {isSameSlot, TURN_STEP, turnedBy, type Pose} from './poses';
-import {isHeld, type Tile} from './tiles';
+import {TURN_STEP, turnedBy, type Pose} from './poses';
+import {
+  isHeld,
+  readyTurned,
+  startingTiles,
+  tilesInStep,
+  type PiecesInPlay,
+  type Tile,
+} from './tiles';
 
 export interface Hint {
   id: string;
@@ -22,12 +31,20 @@ export interface Hint {
 /** One player's side of a puzzle: all that the game itself need not know. */
 export interface Table {
   tiles: readonly Tile[];
+  /** The empty slots that outlines, hints and ready-turned pieces follow. */
+  guide: readonly Placement[];
   selectedId?: string;
   hint?: Hint;
   /** Set while the selected piece is in the right place but facing wrongly. */
   correction?: Correction;
   /** Drops on the board since the last snap or hint. */
   misses: number;
+}
+
+/** The game, as far as one player's table depends on it. */
+export interface PuzzleInPlay extends PiecesInPlay {
+  tangram: Tangram;
+  help: HelpLevel;
 }
 
 export function selectedTile({tiles, selectedId}: Table): Tile | undefined {
@@ -43,23 +60,41 @@ export function offersHint({misses}: Table): boolean {
   return misses >= MISSES_BEFORE_HINT;
 }
 
-/** Swaps the tiles, and forgets any advice that the change has made untrue. */
-export function withTiles(
-  table: Table,
-  tiles: readonly Tile[],
-  guide: readonly Placement[],
-): Table {
-  const {hint} = table;
+/**
+ * Catches up with the game, and forgets any advice that a change has made
+ * untrue. A table already in step is returned as it is.
+ */
+export function tableInStep(table: Table, game: PuzzleInPlay): Table {
+  const tiles = tilesInStep(table.tiles, game);
+  const guide = guidingSlots(game.tangram, game.placed);
+  const sameGuide =
+    guide.length === table.guide.length &&
+    guide.every(slot => table.guide.includes(slot));
+  if (tiles === table.tiles && sameGuide) {
+    return table;
+  }
+  const {hint, misses} = table;
   const hintHolds =
     hint &&
-    tiles.some(tile => tile.id === hint.id && isHeld(tile)) &&
-    guide.some(slot => isSameSlot(slot, hint.slot));
+    guide.includes(hint.slot) &&
+    tiles.some(tile => tile.id === hint.id && isHeld(tile));
   return {
-    tiles,
+    tiles: game.help === 'turned' ? readyTurned(tiles, guide) : tiles,
+    guide,
     selectedId: selectedTile({...table, tiles})?.id,
     hint: hintHolds ? hint : undefined,
-    misses: table.misses,
+    misses,
   };
+}
+
+export function startingTable(
+  game: PuzzleInPlay,
+  loose?: Readonly<Record<string, Placement>>,
+): Table {
+  return tableInStep(
+    {tiles: startingTiles(game, loose), guide: [], misses: 0},
+    game,
+  );
 }
 
 /** Brings loose pieces back onto a board that has changed shape. */

@@ -3,7 +3,6 @@ import {findTangram, TANGRAMS} from '../../src/config/catalogue';
 import {
   centredOn,
   centroidOf,
-  guidingSlots,
   isSameSlot,
   looksTheSame,
   missingKinds,
@@ -18,14 +17,14 @@ import {
   putDown,
   putInTray,
   selectedTile,
+  startingTable,
+  tableInStep,
   tapTile,
-  withTiles,
 } from '../../src/tangram/table';
 import {
   isHeld,
   loosePlacements,
   placementOf,
-  readyTurned,
   startingTiles,
   tilesInStep,
 } from '../../src/tangram/tiles';
@@ -38,10 +37,13 @@ const NOWHERE = {x: 15, y: 15};
 
 const hand = kinds =>
   kinds.map((piece, index) => ({id: `${piece}${index}`, piece}));
-const tableWith = (held, placed = []) => ({
-  tiles: startingTiles({placed, held}),
-  misses: 0,
+const gameOf = changes => ({
+  tangram: cat,
+  help: 'silhouette',
+  placed: [],
+  ...changes,
 });
+const tableWith = held => startingTable(gameOf({held}));
 const groundOf = (tangram, placed = []) => ({
   open: openSlots(tangram, placed),
   reach: 0.3,
@@ -49,6 +51,22 @@ const groundOf = (tangram, placed = []) => ({
 });
 const drop = (table, tile, centre, ground = groundOf(cat)) =>
   putDown(table, tile, landDropped(tile.pose, centre, ground));
+
+/** Plays to the end, with a move that must snap one piece each time. */
+function playOut(game, move) {
+  let table = startingTable(game);
+  while (game.held.length > 0) {
+    table = move(table, groundOf(game.tangram, game.placed));
+    const tile = table.tiles.find(({id}) => id === table.selectedId);
+    expect(tile.status).toBe('placed');
+    game = {
+      ...game,
+      placed: [...game.placed, placementOf(tile)],
+      held: game.held.filter(({id}) => id !== tile.id),
+    };
+    table = tableInStep(table, game);
+  }
+}
 
 function snappedSquare() {
   const table = tableWith([SQUARE]);
@@ -171,27 +189,25 @@ describe('keeping in step with the game', () => {
 });
 
 describe('help', () => {
-  it('turns each tray piece to a guiding slot of its own, whatever has been placed', () => {
+  it('keeps each tray piece turned to a guiding slot of its own, wherever the child puts the others', () => {
     const random = seededRandom(3);
     for (const tangram of TANGRAMS) {
-      const placed = [];
-      let tiles = [];
-      while (placed.length < 7) {
-        const guide = guidingSlots(tangram, placed);
-        tiles = readyTurned(
-          tilesInStep(tiles, {placed, held: hand(missingKinds(placed))}),
-          guide,
-        );
-        for (const slot of guide) {
-          const fitting = tiles.filter(
-            tile => isHeld(tile) && looksTheSame(tile.pose, slot),
-          );
-          expect(fitting).toHaveLength(
-            guide.filter(other => looksTheSame(other, slot)).length,
-          );
-        }
-        placed.push(oneOf(openSlots(tangram, placed), random));
-      }
+      playOut(
+        gameOf({tangram, help: 'turned', held: hand(PIECE_SET)}),
+        (table, ground) => {
+          const held = table.tiles.filter(isHeld);
+          for (const slot of table.guide) {
+            expect(
+              held.filter(({pose}) => looksTheSame(pose, slot)),
+            ).toHaveLength(
+              table.guide.filter(other => looksTheSame(other, slot)).length,
+            );
+          }
+          const slot = oneOf(ground.open, random);
+          const tile = held.find(({pose}) => pose.piece === slot.piece);
+          return drop(table, {...tile, pose: slot}, centroidOf(slot), ground);
+        },
+      );
     }
   });
 
@@ -199,36 +215,29 @@ describe('help', () => {
     const random = seededRandom(4);
     for (const tangram of TANGRAMS) {
       const placed = [oneOf(openSlots(tangram, []), random)];
-      let table = tableWith(hand(missingKinds(placed)), placed);
-      while (placed.length < 7) {
-        const ground = groundOf(tangram, placed);
-        for (const step of [1, 2, 3]) {
-          table = nextHint(table, guidingSlots(tangram, placed), ground);
-          expect(table.hint.step).toBe(step);
-        }
-        const {id, slot} = table.hint;
-        table = drop(table, selectedTile(table), centroidOf(slot), ground);
-        const tile = table.tiles.find(other => other.id === id);
-        expect(tile.status).toBe('placed');
-        placed.push(placementOf(tile));
-        table = withTiles(table, table.tiles, guidingSlots(tangram, placed));
-      }
+      playOut(
+        gameOf({tangram, placed, held: hand(missingKinds(placed))}),
+        (table, ground) => {
+          expect(table.hint).toBeUndefined();
+          for (const step of [1, 2, 3]) {
+            table = nextHint(table, ground);
+            expect(table.hint.step).toBe(step);
+          }
+          return drop(
+            table,
+            selectedTile(table),
+            centroidOf(table.hint.slot),
+            ground,
+          );
+        },
+      );
     }
   });
 
   it('withdraws a hint whose slot a teammate fills, and keeps any other', () => {
     const held = hand(['bigTri']);
-    const table = nextHint(
-      tableWith(held),
-      guidingSlots(cat, []),
-      groundOf(cat),
-    );
-    const after = placed =>
-      withTiles(
-        table,
-        tilesInStep(table.tiles, {placed, held}),
-        guidingSlots(cat, placed),
-      );
+    const table = nextHint(tableWith(held), groundOf(cat));
+    const after = placed => tableInStep(table, gameOf({placed, held}));
     expect(after([table.hint.slot]).hint).toBeUndefined();
     expect(after([squareSlot]).hint).toBe(table.hint);
   });
@@ -241,8 +250,6 @@ describe('help', () => {
     expect(offersHint(table)).toBe(false);
     table = drop(table, table.tiles[2], NOWHERE);
     expect(offersHint(table)).toBe(true);
-    expect(
-      offersHint(nextHint(table, guidingSlots(cat, []), groundOf(cat))),
-    ).toBe(false);
+    expect(offersHint(nextHint(table, groundOf(cat)))).toBe(false);
   });
 });

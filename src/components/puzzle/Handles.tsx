@@ -16,7 +16,6 @@ import {describeSlot, describeTile} from './wording';
 interface HandlesProps {
   tangram: Tangram;
   table: Table;
-  guide: readonly Placement[];
   layout: PuzzleLayout;
   onTile(id: string): void;
   onSlot(slot: Placement): void;
@@ -29,7 +28,6 @@ interface HandlesProps {
 export function Handles({
   tangram,
   table,
-  guide,
   layout,
   onTile,
   onSlot,
@@ -66,7 +64,7 @@ export function Handles({
           style={[frameOf(touchAreaOf(tile, layout)), styles.piece]}
         />
       ))}
-      {guide.map(
+      {table.guide.map(
         (slot, index) =>
           slot.piece === selected?.pose.piece && (
             <View

@@ -49,8 +49,8 @@ export function Tabletop({
 }: TabletopProps): ReactElement {
   const {t} = useTranslation();
   const {leftHanded} = useComfort();
-  const {table, guide} = live;
-  const {tiles, hint} = table;
+  const {table} = live;
+  const {tiles, guide, hint} = table;
   const toolCount = TOOL_NAMES.length - (onGive ? 0 : 1);
   const layout = useMemo(
     () => layOutPuzzle(box, boundsOf(tangram.targets), {toolCount, leftHanded}),
@@ -95,7 +95,7 @@ export function Tabletop({
           <Handles
             tangram={tangram}
             table={table}
-            guide={guide}
+
             layout={layout}
             onTile={moves.onTile}
             onSlot={moves.onSlot}

@@ -47,7 +47,7 @@ const POSING_TOOLS = {
 
 /** Turns what a player does on the screen into moves on the table. */
 export function usePuzzleMoves(
-  {open, guide, play}: LiveTable,
+  {open, play}: LiveTable,
   {layout, drawn, onGive}: Setting,
 ): PuzzleMoves {
   const cues = useCues();
@@ -112,7 +112,7 @@ export function usePuzzleMoves(
   function applyTool(table: Table, tile: Tile, tool: ToolName): Table {
     switch (tool) {
       case 'hint':
-        return nextHint(table, guide, ground);
+        return nextHint(table, ground);
       case 'give':
         onGive?.({id: tile.id, piece: tile.pose.piece});
         return handle(table, tile);

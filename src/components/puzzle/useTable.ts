@@ -1,23 +1,17 @@
 import {useLayoutEffect, useMemo, useState} from 'react';
 import {createStore, useStore} from 'zustand';
 import {useSteadyCallback} from '../../hooks/useSteadyCallback';
-import {guidingSlots, openSlots} from '../../tangram/arrangements';
-import {withTiles, type Table} from '../../tangram/table';
+import {openSlots} from '../../tangram/arrangements';
 import {
-  loosePlacements,
-  placementOf,
-  readyTurned,
-  startingTiles,
-  tilesInStep,
-  type PiecesInPlay,
-  type Tile,
-} from '../../tangram/tiles';
-import type {HelpLevel} from '../../types/profile';
-import type {Placement, Tangram} from '../../types/tangram';
+  startingTable,
+  tableInStep,
+  type PuzzleInPlay,
+  type Table,
+} from '../../tangram/table';
+import {loosePlacements, placementOf} from '../../tangram/tiles';
+import type {Placement} from '../../types/tangram';
 
-export interface TableProps extends PiecesInPlay {
-  tangram: Tangram;
-  help: HelpLevel;
+export interface TableProps extends PuzzleInPlay {
   /** A piece has snapped. Unless the game takes it at once, it returns to the tray. */
   onPlace(pieceId: string, placement: Placement): void;
   /** Where held pieces lay on the board when the game was saved, by their id. */
@@ -28,7 +22,6 @@ export interface TableProps extends PiecesInPlay {
 export interface LiveTable {
   table: Table;
   open: readonly Placement[];
-  guide: readonly Placement[];
   /** Makes a move on the newest table, which may be ahead of the one drawn. */
   play(move: (table: Table) => Table): void;
 }
@@ -44,15 +37,10 @@ export function useTable({
   onLooseChange,
 }: TableProps): LiveTable {
   const open = useMemo(() => openSlots(tangram, placed), [tangram, placed]);
-  const guide = useMemo(() => guidingSlots(tangram, placed), [tangram, placed]);
-  const helped = (tiles: readonly Tile[]) =>
-    help === 'turned' ? readyTurned(tiles, guide) : tiles;
-
   const [store] = useState(() =>
-    createStore<Table>(() => ({
-      tiles: helped(startingTiles({placed, held}, initialLoose)),
-      misses: 0,
-    })),
+    createStore(() =>
+      startingTable({tangram, placed, held, help}, initialLoose),
+    ),
   );
   const table = useStore(store);
 
@@ -75,16 +63,11 @@ export function useTable({
     }
   });
 
-  const catchUp = useSteadyCallback((current: Table) => {
-    const tiles = tilesInStep(current.tiles, {placed, held});
-    return tiles === current.tiles
-      ? current
-      : withTiles(current, helped(tiles), guide);
-  });
+  // Also after each move, which undoes a snap that the game did not take.
   useLayoutEffect(
-    () => play(catchUp),
-    [play, catchUp, placed, held, table.tiles],
+    () => play(current => tableInStep(current, {tangram, placed, held, help})),
+    [play, tangram, placed, held, help, table.tiles],
   );
 
-  return {table, open, guide, play};
+  return {table, open, play};
 }

@@ -95,8 +95,12 @@ export function useTileTouches(
         'worklet';
         scheduleOnRN(reportTouching, false);
       },
-      onTouchesDown: ({changedTouches}: GestureTouchEvent) => {
+      onTouchesDown: ({changedTouches, pointerType}: GestureTouchEvent) => {
         'worklet';
+        // The library reports Enter and Space as touches, but a handle has answered them.
+        if (pointerType === PointerType.KEY) {
+          return;
+        }
         for (const {id: pointer, x, y} of changedTouches) {
           const holding = press.value?.id;
           if (!reachable.value.some(({id}) => id === holding)) {
