@@ -20,11 +20,14 @@ export function EmptyState({
   pose = 'think',
   children,
 }: EmptyStateProps): ReactElement {
-  const {tablet} = useScreenSize();
+  const {height} = useScreenSize();
   return (
     <View style={styles.state}>
       <View style={styles.cat}>
-        <TangramCat pose={pose} size={tablet ? 200 : 140} />
+        <TangramCat
+          pose={pose}
+          size={Math.round(Math.min(260, height * 0.25))}
+        />
       </View>
       <Words variant="title" role="heading" centered>
         {title}

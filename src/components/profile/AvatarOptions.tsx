@@ -9,10 +9,15 @@ import {
   HAIRSTYLES,
   SKIN_TONES,
 } from '../../config/avatars';
+import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import type {Avatar} from '../../types/profile';
 import {Chip} from '../common/Chip';
 import {Portrait} from './Portrait';
 import {Swatch} from './Swatch';
+
+const COLUMNS = 5;
+const GAP = 6;
+const SMALL_PHONE_CARD = 294;
 
 interface PartOption {
   label: string;
@@ -65,10 +70,15 @@ export function AvatarOptions({
   onChange,
 }: AvatarOptionsProps): ReactElement {
   const {t} = useTranslation();
+  const [size, measure] = useMeasuredSize();
+  const width = Math.floor(
+    ((size?.width ?? SMALL_PHONE_CARD) + GAP) / COLUMNS - GAP,
+  );
   return (
     <View
       role="radiogroup"
       aria-label={t(`profile.avatar.parts.${part}`)}
+      onLayout={measure}
       style={styles.options}>
       {OPTIONS[part](t).map(({label, value, swatch}, position) => {
         const changed = {...avatar, [part]: value};
@@ -80,11 +90,11 @@ export function AvatarOptions({
             label={label}
             chosen={avatar[part] === value}
             onPress={() => onChange(changed)}
-            style={styles.option}>
+            style={[styles.option, {width, height: width + 2}]}>
             {swatch ? (
-              <Swatch color={swatch} size={38} />
+              <Swatch color={swatch} size={width * 0.7} />
             ) : (
-              <Portrait avatar={bare} size={46} />
+              <Portrait avatar={bare} size={width - 8} />
             )}
           </Chip>
         );
@@ -98,7 +108,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: 6,
+    gap: GAP,
   },
-  option: {width: 54, height: 56, paddingHorizontal: 0},
+  option: {paddingHorizontal: 0},
 });

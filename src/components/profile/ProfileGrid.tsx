@@ -31,8 +31,10 @@ export function ProfileGrid({
     Math.min(screen.width, PAGE_MAX_WIDTH) - 2 * PAGE_GUTTER,
   );
   const press = useSteadyCallback(onPress);
-  const leastTile =
-    (profiles.length <= FAMILY_SIZE ? 128 : 88) * (screen.tablet ? 1.3 : 1);
+  // Three large tiles would leave one alone on a phone's second row.
+  const large =
+    profiles.length <= FAMILY_SIZE && (screen.tablet || profiles.length !== 3);
+  const leastTile = (large ? 128 : 88) * (screen.tablet ? 1.3 : 1);
   const {columns, width: tileWidth} = fitTiles(width, leastTile);
   return (
     <View
