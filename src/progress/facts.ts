@@ -32,6 +32,20 @@ export function factGrid(memory: QuestionMemory, skill: Skill): FactCell[][] {
   );
 }
 
+/** The skill with most to show: sums to 1000 leave their grid nearly bare. */
+export function fullestGrid(
+  memory: QuestionMemory,
+  skills: readonly Skill[],
+): Skill {
+  const seen = skills.map(
+    skill =>
+      factGrid(memory, skill)
+        .flat()
+        .filter(({mastery}) => mastery !== 'unseen').length,
+  );
+  return skills[seen.indexOf(Math.max(...seen))];
+}
+
 export interface MissedFact {
   fact: Fact;
   misses: number;

@@ -18,6 +18,7 @@ export {
 export {
   type FactCell,
   factGrid,
+  fullestGrid,
   GRID_NUMBERS,
   type MissedFact,
   mostMissedFacts,

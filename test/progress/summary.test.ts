@@ -10,6 +10,7 @@ import {
   factGrid,
   foldGame,
   foldLog,
+  fullestGrid,
   LearningSchema,
   mostMissedFacts,
   practiceThisWeek,
@@ -202,6 +203,7 @@ test('a class’s most missed facts add up over its pupils', () => {
 test('56 ÷ 7 is in the grid’s row for 7, under 8', () => {
   const {memory} = answered([ask(56, 'div', 7)], [ask(56, 'div', 7)]).learning;
   const grid = factGrid(memory, 'div');
+  expect(fullestGrid(memory, ['add', 'div'])).toBe('div');
   expect(grid[6][7]).toEqual({
     fact: {skill: 'div', operandA: 56, operandB: 7},
     mastery: 'fast',

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {SPACE} from '../../config/tokens';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
-import {factGrid, GRID_NUMBERS} from '../../progress';
+import {factGrid, fullestGrid, GRID_NUMBERS} from '../../progress';
 import {MASTERIES, type QuestionMemory} from '../../questions';
 import {type Skill, SKILLS} from '../../types/profile';
 import {Card} from '../common/Card';
@@ -18,8 +18,11 @@ import {MASTERY_LOOKS} from './masteryLooks';
 
 interface FactGridCardProps {
   memory: QuestionMemory;
-  firstSkill: Skill;
+  /** The player's own. The grid opens on one of them. */
+  skills: readonly Skill[];
 }
+
+const COLUMNS = GRID_NUMBERS.length + 1;
 
 function Legend(): ReactElement {
   const {t} = useTranslation();
@@ -44,12 +47,13 @@ function Legend(): ReactElement {
 
 export function FactGridCard({
   memory,
-  firstSkill,
+  skills,
 }: FactGridCardProps): ReactElement {
   const {t} = useTranslation();
-  const [skill, setSkill] = useState(firstSkill);
+  const [skill, setSkill] = useState(() => fullestGrid(memory, skills));
   const [size, measure] = useMeasuredSize();
-  const side = (size?.width ?? 0) / (GRID_NUMBERS.length + 1);
+  // Whole, because a phone cuts an Svg's size down to whole points.
+  const side = Math.floor((size?.width ?? 0) / COLUMNS);
   return (
     <Card paper icon={Grid3x3} title={t('progress.grid.title')}>
       <View
@@ -75,7 +79,7 @@ export function FactGridCard({
       <View onLayout={measure} style={styles.grid}>
         {size && (
           <>
-            <Svg aria-hidden width={size.width} height={side}>
+            <Svg aria-hidden width={side * COLUMNS} height={side}>
               {GRID_NUMBERS.map(number => (
                 <Numeral
                   key={number}
@@ -103,7 +107,7 @@ export function FactGridCard({
 const styles = StyleSheet.create({
   skills: {flexDirection: 'row', gap: SPACE.sm},
   skill: {flex: 1},
-  grid: {width: '100%', aspectRatio: 1},
+  grid: {width: '100%', aspectRatio: 1, alignItems: 'center'},
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

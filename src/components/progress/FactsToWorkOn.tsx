@@ -18,9 +18,6 @@ interface FactTileProps extends MissedFact {
   onPress(): void;
 }
 
-/** The most characters that fit half a small phone in the larger type. */
-const SHORT_SENTENCE = 12;
-
 function FactTile({fact, misses, onPress}: FactTileProps): ReactElement {
   const {t} = useTranslation();
   const {face} = useTone('quiet');
@@ -33,9 +30,7 @@ function FactTile({fact, misses, onPress}: FactTileProps): ReactElement {
       })}
       onPress={onPress}
       style={[styles.tile, face]}>
-      <Words
-        variant={sentence.length > SHORT_SENTENCE ? 'strong' : 'heading'}
-        centered>
+      <Words variant="strong" centered>
         {sentence}
       </Words>
       <Words variant="caption" soft>

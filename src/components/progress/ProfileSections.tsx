@@ -60,10 +60,7 @@ export function ProfileSections({profile}: ProfileSectionsProps): ReactElement {
               <StepNotice profile={profile} learning={learning} />
               <AccuracyCard games={learning.recentGames} />
               <FactsToWorkOn learning={learning} />
-              <FactGridCard
-                memory={learning.memory}
-                firstSkill={profile.skills[0]}
-              />
+              <FactGridCard memory={learning.memory} skills={profile.skills} />
             </>
           )}
           {!tablet && history}

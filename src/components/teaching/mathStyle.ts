@@ -1,5 +1,5 @@
 import type {TextStyle} from 'react-native';
-import {COLORS} from '../../config/tokens';
+import {COLORS, FONTS} from '../../config/tokens';
 
 /** A number has one colour in the sentence and in the picture below it. */
 export const MATH_COLORS = {
@@ -27,5 +27,9 @@ export function emWidth(text: string): number {
 
 /** Fredoka's signs are small and low, and at a glance its ÷ passes for +. */
 export function signStyle(fontSize: number): TextStyle {
-  return {fontSize, transform: [{translateY: -0.1 * fontSize}, {scale: 1.3}]};
+  return {
+    fontFamily: FONTS.regular,
+    fontSize,
+    transform: [{translateY: -0.1 * fontSize}, {scale: 1.3}],
+  };
 }
