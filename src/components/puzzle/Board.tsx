@@ -78,7 +78,10 @@ export const Board = memo(function Paper({
           <Path d={piecesPath(tangram.targets)} fill={ink} {...pen(ink, 3)} />
           {outlines && (
             <Path
-              d={wellsPath(outlines, unit)}
+              d={wellsPath(
+                outlines.filter(slot => slot !== revealed),
+                unit,
+              )}
               fill={COLORS.lilac}
               fillOpacity={0.16}
               {...pen(highContrast ? COLORS.white : COLORS.lilac, 1.5)}

@@ -24,6 +24,8 @@ interface CaptionProps {
   subject?: Point;
 }
 
+const TALL_BOARD = 440;
+
 /** A line of help on the board's edge, which fades so that it hides nothing for long. */
 export function Caption({
   text,
@@ -48,7 +50,10 @@ export function Caption({
       style={[frameOf(board), styles.area, low && styles.low, fade]}>
       {text !== undefined && (
         <View style={styles.bubble}>
-          <Words variant="caption" color={COLORS.ink} centered>
+          <Words
+            variant={board.height > TALL_BOARD ? 'heading' : 'caption'}
+            color={COLORS.ink}
+            centered>
             {text}
           </Words>
         </View>

@@ -51,7 +51,7 @@ export const ToolButtons = memo(function Tools({
           !disabled && (tool === 'hint' ? offersHint : tool === correction);
         const usualTone = tool === 'give' ? 'sky' : 'quiet';
         return (
-          <View key={tool} style={frameOf(frame)}>
+          <View key={tool} style={[frameOf(frame), styles.backing]}>
             {lit && <Pulse style={styles.ring} />}
             <RoundButton
               icon={ICONS[tool]}
@@ -70,6 +70,7 @@ export const ToolButtons = memo(function Tools({
 });
 
 const styles = StyleSheet.create({
+  backing: {borderRadius: RADIUS.pill, backgroundColor: COLORS.night},
   ring: {
     position: 'absolute',
     inset: -4,

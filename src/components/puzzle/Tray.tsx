@@ -23,18 +23,13 @@ export function Tray({
   placedCount,
 }: TrayProps): ReactElement {
   const {t} = useTranslation();
-  const {well, edge, soft} = useSurfaceColors('dark');
+  const {edge, soft} = useSurfaceColors('dark');
   const held = table.tiles.filter(isHeld);
   const selected = selectedTile(table);
   const explains = held.length === 0 && tray.width > tray.height;
   return (
     <>
-      <View
-        style={[
-          frameOf(tray),
-          styles.tray,
-          {backgroundColor: well, borderColor: edge},
-        ]}>
+      <View style={[frameOf(tray), styles.tray, {borderColor: edge}]}>
         {explains && (
           <Words variant="caption" color={soft} centered numberOfLines={2}>
             {t(
@@ -72,6 +67,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.md,
     borderWidth: 1,
+    // Not glass: the scenery is made of shapes that would pass for pieces.
+    backgroundColor: COLORS.night,
   },
   dimple: {borderRadius: RADIUS.pill},
   chosen: {borderRadius: RADIUS.md - 2, backgroundColor: COLORS.paper},
