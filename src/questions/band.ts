@@ -20,7 +20,7 @@ function scaledTop(min: number, max: number, difficulty: number): number {
 }
 
 /** The largest operand at this difficulty, times tables aside. */
-export function topOperand({rangeMin, rangeMax, difficulty}: Level): number {
+function topOperand({rangeMin, rangeMax, difficulty}: Level): number {
   return scaledTop(rangeMin, rangeMax, difficulty);
 }
 

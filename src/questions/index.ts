@@ -5,7 +5,7 @@ export {
   GRADES,
 } from '../config/presets';
 export {type RangeAdvice, rangeAdvice} from './advice';
-export {topOperand, usesTables} from './band';
+export {usesTables} from './band';
 export {
   bareFact,
   blankValue,
