@@ -18,8 +18,8 @@ export const REREAD_MS = 500;
 /** Long jobs take the store for this many rows at a time, then let play in. */
 export const ROWS_PER_TURN = 20;
 
-/** Records in one push to the cloud store, and in one merge. */
-export const RECORDS_PER_BATCH = 200;
+/** In one push or merge. A record changes at most five rows of its own. */
+export const RECORDS_PER_BATCH = 150;
 
 /** Past this, the outbox names whole players instead of their rows. */
 export const OUTBOX_LIMIT = 1000;

@@ -86,11 +86,17 @@ async function listHistory(db: Database, ids: string[], onStep: OnStep) {
 }
 
 function resultOnly(entry: EntryOf<'game'>): Entry {
-  const board = {placed: [], held: [], loose: undefined};
-  return {
-    ...entry,
-    value: {...entry.value, ...board, transfers: [], others: []},
+  const {game, participant, updatedAt} = entry.value;
+  const value = {
+    game: {...game, hostDeviceId: undefined, winnerId: undefined},
+    participant: {...participant, teamId: undefined},
+    placed: [],
+    held: [],
+    transfers: [],
+    others: [],
+    updatedAt,
   };
+  return {...entry, value};
 }
 
 /**
