@@ -1,5 +1,6 @@
+import {codeBridge} from '../classroom/codeBridge';
 import type {ClassroomServices} from '../services/classroom';
 
 export function phoneClassroom(): ClassroomServices {
-  return {};
+  return {classroom: codeBridge()};
 }

@@ -1,8 +1,15 @@
-import {DarkTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType, ReactElement} from 'react';
+import type {ComponentType, PropsWithChildren, ReactElement} from 'react';
 import {useComfort} from '../../hooks/useComfort';
-import {adultsScreens} from '../adults/routes';
+import {LinkWaitsDialog} from '../adults/activity/LinkWaitsDialog';
+import {AdultsOnly} from '../adults/pin/AdultsOnly';
+import {adultsScreens, GUARDED_ROUTES} from '../adults/routes';
+import {useStackWatch} from '../adults/useStackWatch';
 import {backupScreens} from '../backup/routes';
 import {gameScreens} from '../game/routes';
 import {homeScreens} from '../home/routes';
@@ -11,6 +18,7 @@ import {progressScreens} from '../progress/routes';
 import {rewardsScreens} from '../rewards/routes';
 import {settingsScreens} from '../settings/routes';
 import {togetherScreens} from '../together/routes';
+import type {Routes} from './navigation';
 
 const Stack = createNativeStackNavigator();
 
@@ -32,10 +40,21 @@ const SEE_THROUGH = {
   colors: {...DarkTheme.colors, background: 'transparent'},
 };
 
+function guarded({children}: PropsWithChildren): ReactElement {
+  return <AdultsOnly>{children}</AdultsOnly>;
+}
+
 export function ScreenStack(): ReactElement {
   const {reducedMotion} = useComfort();
+  const stack = useNavigationContainerRef<Routes>();
+  const {onStackChange, hasNews, dismissNews} = useStackWatch(stack);
   return (
-    <NavigationContainer theme={SEE_THROUGH} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      ref={stack}
+      theme={SEE_THROUGH}
+      documentTitle={{enabled: false}}
+      onReady={onStackChange}
+      onStateChange={onStackChange}>
       <Stack.Navigator
         initialRouteName="Home"
         screenOptions={{
@@ -46,9 +65,15 @@ export function ScreenStack(): ReactElement {
           gestureEnabled: false,
         }}>
         {SCREENS.map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            layout={GUARDED_ROUTES.includes(name) ? guarded : undefined}
+          />
         ))}
       </Stack.Navigator>
+      {hasNews && <LinkWaitsDialog onClose={dismissNews} />}
     </NavigationContainer>
   );
 }

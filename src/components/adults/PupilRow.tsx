@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {COLORS, SPACE} from '../../config/tokens';
+import type {Profile} from '../../types/profile';
+import {Springy} from '../common/Springy';
+import {Words} from '../common/Words';
+import {useScreens} from '../layout/navigation';
+import {Portrait} from '../profile/Portrait';
+
+interface PupilRowProps {
+  profile: Profile;
+  /** A line under the name. */
+  detail: string;
+  /** At the end of the row. */
+  figure: string;
+}
+
+/** One pupil in a list on paper. It opens their profile. */
+export function PupilRow({
+  profile,
+  detail,
+  figure,
+}: PupilRowProps): ReactElement {
+  const screens = useScreens();
+  return (
+    <Springy
+      label={[profile.name, detail, figure].join(', ')}
+      onPress={() => screens.navigate('ProfileDetail', {profileId: profile.id})}
+      style={styles.row}>
+      <Portrait avatar={profile.avatar} size={40} />
+      <View style={styles.who}>
+        <Words variant="strong">{profile.name}</Words>
+        <Words variant="caption" soft>
+          {detail}
+        </Words>
+      </View>
+      <Words variant="strong" style={styles.figure}>
+        {figure}
+      </Words>
+    </Springy>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderColor: COLORS.paperShade,
+  },
+  who: {flex: 1},
+  figure: {maxWidth: '40%', textAlign: 'right'},
+});

@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import {useCallback, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {beginAttempt, isComplete} from '../../../classroom/attempts';
+import {COLORS} from '../../../config/tokens';
+import {useAppStore} from '../../../hooks/useAppStore';
+import {useAttempts} from '../../../hooks/useAttempts';
+import {useProfilesByName} from '../../../hooks/useProfilesByName';
+import type {Activity} from '../../../services/classroom';
+import type {Profile} from '../../../types/profile';
+import {Card} from '../../common/Card';
+import {EmptyState} from '../../common/EmptyState';
+import {Pill} from '../../common/Pill';
+import {useScreens} from '../../layout/navigation';
+import {Page} from '../../layout/Page';
+import {ProfileGrid} from '../../profile/ProfileGrid';
+import {Unready} from '../../progress/Unready';
+import {ActivityHeading} from '../ActivityHeading';
+import {TileTag} from '../TileTag';
+import {attemptProgress} from '../wording';
+
+const TICK = <Check size={14} color={COLORS.ink} strokeWidth={3.5} />;
+
+interface RollPageProps {
+  activity: Activity;
+}
+
+/** Asks who is playing. It shows how far each pupil is, and never how well they did. */
+export function RollPage({activity}: RollPageProps): ReactElement {
+  const {t} = useTranslation();
+  const screens = useScreens();
+  const store = useAppStore();
+  const profiles = useProfilesByName();
+  const read = useAttempts(activity.id);
+  const attempts = read.value;
+
+  const renderProgress = useCallback(
+    ({id}: Profile): ReactNode => {
+      const attempt = attempts?.get(id);
+      return isComplete(attempt) ? (
+        <TileTag text={t('common.done')} fill={COLORS.mint} mark={TICK} />
+      ) : (
+        attempt && <TileTag text={attemptProgress(t, attempt)} />
+      );
+    },
+    [attempts, t],
+  );
+  const start = ({id}: Profile): void => {
+    if (screens.isFocused()) {
+      screens.replace(
+        isComplete(attempts?.get(id)) ? 'AttemptDone' : 'ActivityGame',
+        beginAttempt(store, activity, id, Date.now()),
+      );
+    }
+  };
+
+  return (
+    <Page title={t('home.whoPlays')}>
+      <Card paper>
+        <ActivityHeading activity={activity} />
+      </Card>
+      <Unready read={read} failure={t('common.unreadable.title')} />
+      {attempts && (
+        <ProfileGrid
+          profiles={profiles}
+          renderDetail={renderProgress}
+          onPress={start}
+        />
+      )}
+      {profiles.length === 0 && (
+        <EmptyState
+          pose="greet"
+          title={t('adults.activity.noProfile')}
+          message={t('adults.activity.noProfileHint', {
+            button: t('home.activity'),
+          })}>
+          <Pill
+            big
+            tone="sun"
+            icon={Plus}
+            label={t('home.newProfile')}
+            onPress={() => screens.navigate('ProfileEditor')}
+          />
+        </EmptyState>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,118 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useFormats} from '../../../hooks/useFormats';
+import {useProfilesByName} from '../../../hooks/useProfilesByName';
+import type {Loaded} from '../../../hooks/useStoreRead';
+import {useToday} from '../../../hooks/useToday';
+import {
+  accuracyOf,
+  dateOfDay,
+  emptySummary,
+  mondayOf,
+  practiceThisWeek,
+  sumTallies,
+  type ProgressSummary,
+  type Tally,
+} from '../../../progress';
+import {Card} from '../../common/Card';
+import {EmptyState} from '../../common/EmptyState';
+import {Words} from '../../common/Words';
+import {Unready} from '../../progress/Unready';
+import {Figures} from '../Figures';
+import {NameList} from '../NameList';
+import {PupilRow} from '../PupilRow';
+
+type Summaries = Record<string, ProgressSummary>;
+
+interface WeekProps {
+  summaries: Summaries;
+}
+
+/** In the order of their names: children are never ranked. */
+function Week({summaries}: WeekProps): ReactElement {
+  const {t} = useTranslation();
+  const {number, percent, longDate} = useFormats();
+  const today = useToday();
+  const weeks = useProfilesByName().map(profile => ({
+    profile,
+    ...practiceThisWeek(
+      (summaries[profile.id] ?? emptySummary).learning,
+      today,
+    ),
+  }));
+  if (weeks.length === 0) {
+    return (
+      <EmptyState
+        pose="greet"
+        title={t('adults.noPupils')}
+        message={t('adults.week.noPupils')}
+      />
+    );
+  }
+  const practised = weeks.filter(({answered}) => answered > 0);
+  const since = {monday: longDate.format(dateOfDay(mondayOf(today)))};
+  if (practised.length === 0) {
+    return <Words soft>{t('adults.week.nobody', since)}</Words>;
+  }
+  const total = sumTallies(practised);
+  const accuracy = (tally: Tally): string =>
+    percent.format(accuracyOf(tally) ?? 0);
+  return (
+    <>
+      <Words variant="caption" soft>
+        {t('adults.week.since', since)}
+      </Words>
+      <Figures
+        figures={[
+          {
+            label: t('adults.week.practised'),
+            value: t('adults.share', {
+              part: practised.length,
+              whole: weeks.length,
+            }),
+          },
+          {
+            label: t('adults.week.questions'),
+            value: number.format(total.answered),
+          },
+          {label: t('adults.accuracy'), value: accuracy(total)},
+        ]}
+      />
+      <NameList
+        title={t('adults.week.notYet')}
+        profiles={weeks.flatMap(({profile, answered}) =>
+          answered > 0 ? [] : profile,
+        )}
+      />
+      <View>
+        {practised.map(week => (
+          <PupilRow
+            key={week.profile.id}
+            profile={week.profile}
+            detail={[
+              t('adults.week.answered', {count: week.answered}),
+              t('adults.week.days', {count: week.days}),
+            ].join(' · ')}
+            figure={t('adults.week.right', {percent: accuracy(week)})}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+interface WeekCardProps {
+  summaries: Loaded<Summaries>;
+}
+
+export function WeekCard({summaries}: WeekCardProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Card paper icon={CalendarCheck} title={t('adults.week.title')}>
+      <Unready read={summaries} failure={t('adults.unreadable')} />
+      {summaries.value && <Week summaries={summaries.value} />}
+    </Card>
+  );
+}
