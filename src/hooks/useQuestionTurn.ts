@@ -1,4 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
+import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {
   blankValue,
   emptyMemory,
@@ -31,6 +32,18 @@ export interface Turn {
   result?: {given: number; correct: boolean; haste: number};
 }
 
+export type Verdict = 'right' | 'miss';
+
+interface LiveTurn extends Turn {
+  /** Set with the tap itself, a frame before `result`. */
+  verdict: SharedValue<Verdict | null>;
+  answer(given: number): void;
+}
+
+function afterNextFrame(work: () => void): void {
+  requestAnimationFrame(() => setTimeout(work, 0));
+}
+
 /** Asks, takes one answer, shows the result for a while, and asks again. */
 export function useQuestionTurn({
   gameId,
@@ -40,7 +53,7 @@ export function useQuestionTurn({
   inView,
   extraMissMs,
   onAnswer,
-}: TurnOptions): Turn & {answer(given: number): void} {
+}: TurnOptions): LiveTurn {
   const store = useAppStore();
   const foreground = useForeground();
   const draw = (): Turn => {
@@ -49,7 +62,11 @@ export function useQuestionTurn({
     return {question: nextQuestion(settings, memory, Math.random)};
   };
   const [{question, result}, setTurn] = useState(draw);
-  const askNext = useSteadyCallback(() => setTurn(draw()));
+  const verdict = useSharedValue<Verdict | null>(null);
+  const askNext = useSteadyCallback(() => {
+    verdict.value = null;
+    setTurn(draw());
+  });
   // Not state: the second tap of a double tap can come before a render.
   const last = useRef<{question?: Question; haste: number}>({haste: 0});
 
@@ -83,9 +100,13 @@ export function useQuestionTurn({
     };
     const haste = hasteAfter(last.current.haste, log);
     last.current = {question, haste};
-    setTurn({question, result: {given, correct, haste}});
-    onAnswer(log);
+    verdict.value = correct ? 'right' : 'miss';
+    // A new piece or a picture takes an old tablet several frames to render.
+    afterNextFrame(() => {
+      setTurn({question, result: {given, correct, haste}});
+      onAnswer(log);
+    });
   });
 
-  return {question, result, answer};
+  return {question, result, verdict, answer};
 }

@@ -2,17 +2,18 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {SharedValue} from 'react-native-reanimated';
 import {COLORS, SPACE, TOUCH_SIZE} from '../../config/tokens';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {Size} from '../../hooks/useMeasuredSize';
-import type {Turn} from '../../hooks/useQuestionTurn';
+import type {Turn, Verdict} from '../../hooks/useQuestionTurn';
 import {useReadAloud} from '../../hooks/useReadAloud';
 import {spokenFact, spokenQuestion} from '../../i18n/mathWords';
 import {Card} from '../common/Card';
 import {RoundButton} from '../common/RoundButton';
 import {MathSentence} from '../teaching/MathSentence';
 import {Burst} from './Burst';
-import {RightBadge} from './RightBadge';
+import {VerdictBadge} from './VerdictBadge';
 
 interface VoiceProps {
   text?: string;
@@ -33,6 +34,7 @@ function Voice({text}: VoiceProps): ReactElement {
 }
 
 interface QuestionCardProps extends Turn, Size {
+  verdict: SharedValue<Verdict | null>;
   typed: string;
   speaks: boolean;
   inView: boolean;
@@ -43,6 +45,7 @@ const RIGHT_FILL = '#D2F8E4';
 export function QuestionCard({
   question,
   result,
+  verdict,
   typed,
   width,
   height,
@@ -51,13 +54,13 @@ export function QuestionCard({
 }: QuestionCardProps): ReactElement {
   const {t} = useTranslation();
   const right = result?.correct === true;
-  const verdict = right
+  const reply = right
     ? t('game.right')
     : result && t('game.missSpoken', {fact: spokenFact(t, question)});
-  const words = verdict ?? spokenQuestion(t, question);
+  const words = reply ?? spokenQuestion(t, question);
   useAnnouncement(inView ? words : undefined);
   return (
-    <View role="status">
+    <View role="status" aria-label={reply}>
       <Card paper style={[styles.card, {width, height}, right && styles.right]}>
         <Burst playing={right} />
         <View testID={result ? 'answered' : 'question'} style={styles.sentence}>
@@ -71,7 +74,8 @@ export function QuestionCard({
         </View>
         {speaks && <Voice text={inView && !right ? words : undefined} />}
       </Card>
-      <RightBadge shown={right} />
+      <VerdictBadge kind="right" verdict={verdict} />
+      <VerdictBadge kind="miss" verdict={verdict} />
     </View>
   );
 }

@@ -43,7 +43,7 @@ export function QuestionDesk({
   const cues = useCues();
   const speaks = useOfflineVoice() === true && profile.readAloud;
   const settings = assignment?.settings ?? profile;
-  const {question, result, answer} = useQuestionTurn({
+  const {question, result, verdict, answer} = useQuestionTurn({
     gameId: match.getState().game.id,
     profileId: profile.id,
     settings,
@@ -98,6 +98,7 @@ export function QuestionDesk({
         <QuestionCard
           question={question}
           result={result}
+          verdict={verdict}
           typed={typed}
           width={
             catAbove || catSize === 0 ? deskWidth : deskWidth - catSize - gap
