@@ -9,7 +9,7 @@ import {Tablet} from './tablet';
 const EIGHT_RIGHT = '✓✓✗✓✓✓✗✓✓✓';
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.clearAllTimers());
 
 const minutes = (count: number) =>
   jest.advanceTimersByTimeAsync(count * 60_000);

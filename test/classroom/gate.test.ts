@@ -7,7 +7,7 @@ const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-11T09:00:00Z')}));
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.clearAllTimers());
 
 async function start(storage = new MemoryStore()) {
   const store = await openInMemory({storage});

@@ -45,7 +45,7 @@ export function isAboutClass(text: string): boolean {
     TITLE_STARTS.has(words[0]) ||
     words.some(word => TITLE_WORDS.has(word)) ||
     NAME_WORDS.has(words[0]) ||
-    (PUPIL_WORDS.has(words[0]) && !PUPIL_SURNAMES.has(words.join(' '))) ||
+    (PUPIL_WORDS.has(words[0]) && !PUPIL_SURNAMES.has(words[0])) ||
     /\b(students|pupils|\d+ Schüler|CP|C[EM][12])\b/.test(text)
   );
 }

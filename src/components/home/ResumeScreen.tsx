@@ -25,6 +25,11 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
   const record =
     player.status === 'ready' ? player.value?.unfinished : undefined;
   const tangram = record && findTangram(record.game.tangramId);
+  const activityId = record?.game.activityId;
+  const resume = (): void =>
+    activityId
+      ? screens.replace('ActivityGame', {activityId, profileId})
+      : screens.replace('Game', {resumeFor: profileId});
   return (
     <Page
       narrow
@@ -38,7 +43,7 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
               tone="sun"
               icon={Play}
               label={t('home.resume.keepGoing')}
-              onPress={() => screens.replace('Game', {resumeFor: profileId})}
+              onPress={resume}
             />
           )}
           <Pill
