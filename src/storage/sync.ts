@@ -125,12 +125,7 @@ export class Sync {
   }
 
   private inTime<T>(call: Promise<T>): Promise<T> {
-    return new Promise((resolve, reject) => {
-      const cancel = this.db.timers.after(SYNC_CALL_TIMEOUT_MS, () =>
-        reject(new Error('The cloud store did not answer')),
-      );
-      void call.then(resolve, reject).finally(cancel);
-    });
+    return this.db.timers.within(SYNC_CALL_TIMEOUT_MS, call);
   }
 
   private report(change: Partial<SyncStatus>): void {

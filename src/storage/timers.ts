@@ -30,6 +30,16 @@ export class Timers {
     return new Promise(resolve => this.after(ms, resolve));
   }
 
+  /** Settles as the call does, or rejects if that takes too long. */
+  within<T>(ms: number, call: Promise<T>): Promise<T> {
+    return new Promise((resolve, reject) => {
+      const cancel = this.after(ms, () =>
+        reject(new Error('No answer in time')),
+      );
+      void call.then(resolve, reject).finally(cancel);
+    });
+  }
+
   stop(): void {
     this.stopped = true;
     this.running.forEach(timer => clearTimeout(timer));
