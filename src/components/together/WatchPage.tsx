@@ -6,10 +6,9 @@ import {SPACE} from '../../config/tokens';
 import {contestants, type Match} from '../../game';
 import {useBackButton} from '../../hooks/useBackButton';
 import {useMatchState} from '../../hooks/useMatchState';
-import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {RoundButton} from '../common/RoundButton';
-import {Page} from '../layout/Page';
+import {Page, PAGE_GUTTER, PAGE_MAX_WIDTH} from '../layout/Page';
 import {WatchedBoard} from './WatchedBoard';
 
 /** The height of the page's bar and footer, and of a board's captions. */
@@ -30,8 +29,7 @@ export function WatchPage({
   onManage,
 }: WatchPageProps): ReactElement {
   const {t} = useTranslation();
-  const {tablet, height} = useScreenSize();
-  const [grid, measure] = useMeasuredSize();
+  const {tablet, width, height} = useScreenSize();
   const state = useMatchState(match, whole => whole);
   useBackButton(onManage);
 
@@ -40,6 +38,7 @@ export function WatchPage({
     players.some(({boardId}) => boardId === id),
   );
   const columns = tablet && [3, 5, 6].includes(boards.length) ? 3 : 2;
+  const rowWidth = Math.min(width, PAGE_MAX_WIDTH) - 2 * PAGE_GUTTER;
   const rows = Math.ceil(boards.length / columns);
   const tallest = Math.max(
     LEAST_FIGURE,
@@ -62,14 +61,13 @@ export function WatchPage({
       }
       footer={footer}
       onBack={onManage}>
-      <View style={styles.grid} onLayout={measure}>
-        {grid &&
-          boards.map(board => (
+      <View style={styles.grid}>
+        {          boards.map(board => (
             <WatchedBoard
               key={board.id}
               state={state}
               board={board}
-              width={Math.floor((grid.width + SPACE.md) / columns - SPACE.md)}
+              width={Math.floor((rowWidth + SPACE.md) / columns - SPACE.md)}
               tallest={tallest}
             />
           ))}

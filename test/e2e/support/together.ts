@@ -4,13 +4,23 @@ import {button, choice, launch, shown, type Scope} from './device';
 import {pickFigure} from './picker';
 import {createProfile, type ProfileChoices} from './profiles';
 
+/** Chromium draws a tab that is behind another only once a second. */
+async function newWindow(context: BrowserContext): Promise<Page> {
+  const opener = await context.newPage();
+  const opening = opener.waitForEvent('popup');
+  await opener.evaluate(() => open('about:blank', '', 'popup') !== null);
+  const page = await opening;
+  await opener.close();
+  return page;
+}
+
 /** One more device on the context's network, at Home, named after its first child. */
 export async function addDevice(
   context: BrowserContext,
   names: string[],
   choices: ProfileChoices = {},
 ): Promise<Page> {
-  const page = await context.newPage();
+  const page = await newWindow(context);
   await launch(page, {device: names[0] ?? 'teacher'});
   for (const name of names) {
     await createProfile(page, name, choices);
