@@ -1,0 +1,163 @@
+import type {CDPSession, Page} from '@playwright/test';
+import {createTranslator} from '../../../src/i18n';
+import {LANGUAGES, type Language} from '../../../src/types/preferences';
+import {SIZES} from './device';
+
+export type SizeName = keyof typeof SIZES;
+
+/** One way of showing whatever is on the screen. */
+export interface Look {
+  size: SizeName;
+  language: Language;
+  textScale: number;
+  notches?: boolean;
+  keyboard?: boolean;
+}
+
+/** The look that the drivers in this folder can read. */
+export const PLAIN: Look = {size: 'small', language: 'en', textScale: 1};
+
+const INSETS: Record<SizeName, Record<string, number>> = {
+  small: {top: 24, bottom: 24},
+  phone: {top: 47, bottom: 34},
+  tablet: {top: 24, bottom: 20},
+  landscape: {top: 24, bottom: 20, left: 32},
+};
+
+const KEYBOARD_HEIGHT: Record<SizeName, number> = {
+  small: 270,
+  phone: 336,
+  tablet: 320,
+  landscape: 400,
+};
+
+function lengthOf(language: Language): number {
+  const {figures: _, ...strings} =
+    createTranslator(language).getResourceBundle(language, 'translation') ?? {};
+  return JSON.stringify(strings).length;
+}
+
+export const [LONGEST_LANGUAGE] = [...LANGUAGES].sort(
+  (a, b) => lengthOf(b) - lengthOf(a),
+);
+
+declare global {
+  /** The props of the components around an element, innermost first. */
+  function propsAround(element: Element): Record<string, any>[];
+}
+
+/** Runs in the page. The DOM keeps no trace of the props that only phones use. */
+export function exposeProps(): void {
+  window.propsAround = element => {
+    const props = [];
+    let fiber = Object.entries(element).find(([key]) =>
+      key.startsWith('__reactFiber'),
+    )?.[1];
+    for (; fiber; fiber = fiber.return) {
+      props.push(fiber.memoizedProps ?? {});
+    }
+    return props;
+  };
+}
+
+/** Runs in the page: the device's language changes under the running app. */
+async function speak(language: Language): Promise<void> {
+  const {i18n} = propsAround(document.querySelector('[dir=auto]')!).find(
+    props => props.i18n,
+  )!;
+  if (i18n.language !== language) {
+    Object.defineProperty(navigator, 'languages', {
+      value: [language],
+      configurable: true,
+    });
+    await i18n.changeLanguage(language);
+  }
+}
+
+/** Runs in the page, and sizes text as a phone does: react-native-web does not. */
+function scaleText(scale: number): void {
+  // An animation overrides a style without touching what React has set.
+  document
+    .getAnimations()
+    .filter(({id}) => id === 'text scale')
+    .forEach(animation => animation.cancel());
+  const texts = [
+    ...document.querySelectorAll<HTMLElement>('[dir], [dir] span, select'),
+  ]
+    .filter(text => text.checkVisibility())
+    .map(text => {
+      const around = propsAround(text);
+      const own = around.slice(0, -propsAround(text.parentElement!).length);
+      const {fontSize, lineHeight} = getComputedStyle(text);
+      return {text, fontSize, lineHeight, props: Object.assign({}, ...own)};
+    });
+  for (const {text, fontSize, lineHeight, props} of texts) {
+    const resize = (by: number) => {
+      const sizes = {
+        fontSize: `${parseFloat(fontSize) * by}px`,
+        lineHeight: lineHeight.replace(/[\d.]+/, px => String(+px * by)),
+      };
+      text.animate([sizes, sizes], {id: 'text scale', fill: 'both'});
+    };
+    let by =
+      props.allowFontScaling === false
+        ? 1
+        : Math.min(scale, props.maxFontSizeMultiplier || scale);
+    if (by !== 1) {
+      resize(by);
+    }
+    const least = by * (props.minimumFontScale ?? 0.5);
+    while (
+      props.adjustsFontSizeToFit &&
+      by > least &&
+      (text.scrollWidth > text.clientWidth ||
+        text.scrollHeight > text.clientHeight + 2)
+    ) {
+      by = Math.max(least, by - 0.05);
+      resize(by);
+    }
+  }
+}
+
+/** Runs in the page, until measuring has stopped changing the layout. */
+async function settle(): Promise<void> {
+  await document.fonts.ready;
+  let quietFrames = 0;
+  const changes = new MutationObserver(() => (quietFrames = 0));
+  changes.observe(document, {subtree: true, childList: true, attributes: true});
+  for (let frame = 0; frame < 60 && quietFrames < 3; frame++) {
+    quietFrames++;
+    await new Promise(next => requestAnimationFrame(() => setTimeout(next)));
+  }
+  changes.disconnect();
+}
+
+const sessions = new WeakMap<Page, CDPSession>();
+
+/** Changes the look and leaves the app where it is. Needs `exposeProps`. */
+export async function wear(page: Page, look: Look): Promise<void> {
+  const {size, language, textScale, notches, keyboard} = look;
+  if (!sessions.has(page)) {
+    sessions.set(page, await page.context().newCDPSession(page));
+  }
+  await sessions.get(page)!.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: notches ? {...INSETS[size], ...(keyboard && {bottom: 0})} : {},
+  });
+  await page.setViewportSize({
+    width: SIZES[size].width,
+    height: SIZES[size].height - (keyboard ? KEYBOARD_HEIGHT[size] : 0),
+  });
+  await page.evaluate(speak, language);
+  // The safe-area library hears of new insets at the end of a transition.
+  await page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter(animation => animation instanceof CSSTransition)
+        .map(({finished}) => finished),
+    ),
+  );
+  await page.evaluate(settle);
+  await page.evaluate(scaleText, textScale);
+  await page.evaluate(settle);
+}
