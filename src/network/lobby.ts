@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {PLAYERS_PER_GAME} from '../config/limits';
+import {TEAM_COLORS} from '../config/teams';
 import {GameTeamSchema, SeatSchema, type GameTeam} from '../game/state';
 import {KeySchema} from '../types/fields';
 import type {Profile, Team} from '../types/profile';
@@ -47,13 +48,34 @@ function isSameTeam(a: GameTeam, b: GameTeam): boolean {
   return a.id === b.id || plain(a.name) === plain(b.name);
 }
 
-/** The smallest team in play, or a new one while there is no opponent. */
+function teamsInPlay(lobby: Lobby): GameTeam[] {
+  return lobby.teams.filter(({id}) => membersOf(lobby, id).length > 0);
+}
+
+function isWornBy(teams: readonly GameTeam[], color: string): boolean {
+  return teams.some(team => team.color === color);
+}
+
+/** A team of a new colour while there is no opponent, and then the smallest. */
 function teamToEvenUp(lobby: Lobby): GameTeam {
+  const inPlay = teamsInPlay(lobby);
+  const fresh = lobby.teams.find(({color}) => !isWornBy(inPlay, color));
   const sizeOf = ({id}: GameTeam) => membersOf(lobby, id).length;
-  const inPlay = lobby.teams.filter(sizeOf);
-  return (inPlay.length < 2 ? lobby.teams : inPlay).reduce((smallest, team) =>
-    sizeOf(team) < sizeOf(smallest) ? team : smallest,
+  return fresh && inPlay.length < 2
+    ? fresh
+    : inPlay.reduce((least, team) =>
+        sizeOf(team) < sizeOf(least) ? team : least,
+      );
+}
+
+/** The first team made on each tablet has the same colour, so one must change. */
+function inOwnColor(team: GameTeam, lobby: Lobby): GameTeam {
+  const spare = Object.values(TEAM_COLORS).find(
+    color => !isWornBy(lobby.teams, color),
   );
+  return spare && isWornBy(teamsInPlay(lobby), team.color)
+    ? {...team, color: spare}
+    : team;
 }
 
 export function withEntrants(
@@ -66,7 +88,9 @@ export function withEntrants(
     const teamId = (known ?? team).id;
     return {
       ...before,
-      teams: known ? before.teams : [...before.teams, {...team, brought: true}],
+      teams: known
+        ? before.teams
+        : [...before.teams, {...inOwnColor(team, before), brought: true}],
       seats: [...before.seats, {...child, deviceId, teamId, connected: true}],
     };
   }, lobby);

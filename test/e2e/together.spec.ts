@@ -151,6 +151,7 @@ test('three devices race, the others play on until the host ends it, and all pla
   await expect(shown(mia, 'The others are still building.')).toBeVisible();
   await solvePuzzle(sam);
   await button(sam, 'End game').tap();
+  await button(sam, 'End for everyone').tap();
   for (const device of devices) {
     await expect(shown(device, 'Mia wins!')).toBeVisible();
     await expect(resultOf(device, 'Sam')).toContainText('177');

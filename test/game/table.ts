@@ -1,4 +1,5 @@
 import {findTangram} from '../../src/config/catalogue';
+import {TEAM_COLORS} from '../../src/config/teams';
 import {boardOf, playerOf, receiversFor} from '../../src/game';
 import {missingKinds, openSlots} from '../../src/tangram';
 import {derivedId} from '../../src/utils/ids';
@@ -9,7 +10,7 @@ export const idOf = name => derivedId(name);
 export const [RED, BLUE] = ['Red', 'Blue'].map(name => ({
   id: idOf(name),
   name,
-  color: '#FF6B57',
+  color: TEAM_COLORS[name.toLowerCase()],
 }));
 
 export const child = name => ({

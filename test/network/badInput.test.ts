@@ -6,7 +6,15 @@ import {
 } from '../../src/config/network';
 import {playerOf} from '../../src/game';
 import {frameReader, toFrame} from '../../src/network/frames';
-import {answer, child, earnPieces, gift, idOf, RED} from '../game/table';
+import {
+  answer,
+  child,
+  earnPieces,
+  fillBoard,
+  gift,
+  idOf,
+  RED,
+} from '../game/table';
 import {
   matchOf,
   memoryLan,
@@ -81,6 +89,21 @@ const NONSENSE = [
 ];
 
 describe('at the host', () => {
+  test('a guest that behaves hears each event by name', () => {
+    const {host, peer} = gameWithRawGuest();
+    fillBoard(matchOf(host), sam, 2);
+    pass();
+    matchOf(host).send({type: 'end'});
+    pass();
+    expect(peer.heard).toMatchObject([
+      {type: 'joined'},
+      {type: 'lobby'},
+      {type: 'start'},
+      {type: 'progress', profileId: sam, placed: 2},
+      {type: 'end'},
+    ]);
+  });
+
   test.each([
     ...NONSENSE,
     ["a move for someone else's profile", move => move(answer(sam))],

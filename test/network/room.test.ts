@@ -99,6 +99,18 @@ describe('teams', () => {
     expect(teamsIn(guest)).toEqual([RED.id, BLUE.id, RED.id, RED.id]);
   });
 
+  test('teams that arrive in one colour play in different ones', () => {
+    const redTeam = name => ({...RED, id: idOf(name), name});
+    const {host, join} = openRoom([onTeam('Sam', redTeam('Owls')), 'Mia']);
+    join([onTeam('Leo', redTeam('Foxes'))]);
+    const {teams} = viewOf(host).lobby;
+    const colors = teamsIn(host).map(
+      id => teams.find(team => team.id === id).color,
+    );
+    expect(colors[0]).toBe(RED.color);
+    expect(new Set(colors).size).toBe(3);
+  });
+
   test('a team of the same name on two tablets is one team', () => {
     const owls = {...RED, id: idOf('owls'), name: 'Owls'};
     const {host, join} = openRoom([onTeam('Sam', owls)]);

@@ -1,7 +1,8 @@
+import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Play from 'lucide-react-native/icons/play';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import type {Host} from '../../network/host';
@@ -15,8 +16,7 @@ interface HostMenuProps {
   host: Host;
   onStay(): void;
   onCloseRoom(): void;
-  /** The button that ends the game. */
-  children: ReactNode;
+  onEnd(): void;
 }
 
 /** What a host can do in the middle of a game. */
@@ -24,7 +24,7 @@ export function HostMenu({
   host,
   onStay,
   onCloseRoom,
-  children,
+  onEnd,
 }: HostMenuProps): ReactElement {
   const {t} = useTranslation();
   const seats = useStore(host.view, view => view.lobby.seats);
@@ -59,7 +59,12 @@ export function HostMenu({
         label={t('together.leave.stay')}
         onPress={onStay}
       />
-      {children}
+      <Pill
+        tone="coral"
+        icon={Flag}
+        label={t('together.end.action')}
+        onPress={onEnd}
+      />
       <Pill
         icon={LogOut}
         label={t('together.close.action')}

@@ -9,6 +9,7 @@ import {figureAfter} from '../../progress/nextFigure';
 import {Pill} from '../common/Pill';
 import {HostMenu} from './HostMenu';
 import {NetworkGame} from './NetworkGame';
+import {QuitDialog} from './QuitDialog';
 import {WatchPage} from './WatchPage';
 
 interface HostedGameViewProps {
@@ -28,9 +29,11 @@ export function HostedGameView({
 }: HostedGameViewProps): ReactElement {
   const {t} = useTranslation();
   const over = useMatchState(match, isOver);
-  const [menuOpen, setMenuOpen] = useState(false);
-  const openMenu = () => setMenuOpen(true);
-  const managing = menuOpen && !over;
+  const [asked, ask] = useState<'menu' | 'end'>();
+  const dialog = over ? undefined : asked;
+  const openMenu = () => ask('menu');
+  const stay = () => ask(undefined);
+  const end = () => match.send({type: 'end'});
 
   function playAgain(): void {
     host.choose({
@@ -52,7 +55,7 @@ export function HostedGameView({
       tone="coral"
       icon={Flag}
       label={t('together.game.end')}
-      onPress={() => match.send({type: 'end'})}
+      onPress={() => ask('end')}
     />
   );
 
@@ -63,19 +66,20 @@ export function HostedGameView({
       ) : (
         <NetworkGame
           match={match}
-          paused={managing}
+          paused={dialog !== undefined}
           actions={action}
           onLeave={over ? onLeave : openMenu}
         />
       )}
-      {managing && (
+      {dialog === 'menu' && (
         <HostMenu
           host={host}
-          onStay={() => setMenuOpen(false)}
-          onCloseRoom={onCloseRoom}>
-          {action}
-        </HostMenu>
+          onStay={stay}
+          onEnd={end}
+          onCloseRoom={onCloseRoom}
+        />
       )}
+      {dialog === 'end' && <QuitDialog kind="end" onStay={stay} onQuit={end} />}
     </>
   );
 }

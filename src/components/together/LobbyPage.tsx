@@ -92,7 +92,7 @@ export function LobbyPage({
           <Columns
             first={
               <>
-                <RoomBanner host={ownHost} code={code} />
+                <RoomBanner host={ownHost} code={code} seats={lobby.seats} />
                 {plan}
               </>
             }

@@ -1,3 +1,4 @@
+import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
@@ -7,8 +8,8 @@ import {Pill} from '../common/Pill';
 import {Words} from '../common/Words';
 
 interface QuitDialogProps {
-  /** A guest leaves a game; a host closes the room. */
-  kind: 'leave' | 'close';
+  /** A guest leaves a game; a host ends it, or closes the room. */
+  kind: 'leave' | 'end' | 'close';
   onStay(): void;
   onQuit(): void;
 }
@@ -29,7 +30,7 @@ export function QuitDialog({
         onPress={onStay}
       />
       <Pill
-        icon={LogOut}
+        icon={kind === 'end' ? Flag : LogOut}
         label={t(`together.${kind}.action`)}
         onPress={onQuit}
       />

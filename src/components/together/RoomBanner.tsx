@@ -1,59 +1,95 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {COLORS, SPACE} from '../../config/tokens';
+import {PLAYERS_PER_GAME} from '../../config/limits';
+import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import {useScreenSize} from '../../hooks/useScreenSize';
+import type {LobbySeat} from '../../network/lobby';
 import {Card} from '../common/Card';
 import {Words} from '../common/Words';
+import {Portrait} from '../profile/Portrait';
 import {RoomPicture, useRoomName} from './RoomPicture';
 
-interface RoomBannerProps {
+interface FacesProps {
+  seats: readonly LobbySeat[];
+}
+
+/** Shows each arrival even on a phone, where the list of players is out of view. */
+function Faces({seats}: FacesProps): ReactElement {
+  const {width, tablet} = useScreenSize();
+  const size = Math.min(64, width / (tablet ? 16 : 8.5));
+  return (
+    <View style={styles.faces}>
+      {Array.from({length: PLAYERS_PER_GAME}, (_, index) =>
+        seats[index] ? (
+          <Portrait key={index} avatar={seats[index].avatar} size={size} />
+        ) : (
+          <View
+            key={index}
+            style={[styles.free, {width: size, height: size}]}
+          />
+        ),
+      )}
+    </View>
+  );
+}
+
+interface RoomBannerProps extends FacesProps {
   host: string;
   code?: string;
 }
 
-/** All that a friend needs to find the room. */
-export function RoomBanner({host, code}: RoomBannerProps): ReactElement {
+/** All that a friend needs to find the room, and who is in it. */
+export function RoomBanner({host, code, seats}: RoomBannerProps): ReactElement {
   const {t} = useTranslation();
-  const {tablet} = useScreenSize();
+  const {tablet, landscape} = useScreenSize();
+  const name = useRoomName(host);
+  const roomy = tablet && landscape;
   return (
     <Card paper style={styles.banner}>
-      <RoomPicture host={host} size={tablet ? 112 : 84} />
-      <View style={styles.words}>
-        <Words variant="title" role="heading">
-          {useRoomName(host)}
-        </Words>
-        {code !== undefined && (
-          <View
-            accessible
-            role="group"
-            // Spaced out, or a screen reader would try to pronounce it.
-            aria-label={t('together.room.codeSpoken', {
-              code: [...code].join(' '),
-            })}>
-            <Words variant="caption" soft>
-              {t('together.room.code')}
-            </Words>
-            <Words
-              variant={tablet ? 'hero' : 'title'}
-              color={COLORS.violet}
-              style={styles.code}>
-              {code}
-            </Words>
-          </View>
-        )}
+      <View style={styles.sign}>
+        <RoomPicture host={host} size={roomy ? 160 : 84} />
+        <View style={styles.words}>
+          <Words variant={roomy ? 'hero' : 'title'} role="heading">
+            {name}
+          </Words>
+          {code !== undefined && (
+            <View
+              accessible
+              role="group"
+              // Spaced out, or a screen reader would try to pronounce it.
+              aria-label={t('together.room.codeSpoken', {
+                code: [...code].join(' '),
+              })}>
+              <Words variant="caption" soft>
+                {t('together.room.code')}
+              </Words>
+              <Words
+                variant={roomy ? 'hero' : 'title'}
+                color={COLORS.violet}
+                style={styles.code}>
+                {code}
+              </Words>
+            </View>
+          )}
+        </View>
       </View>
+      <Faces seats={seats} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.lg,
-    padding: SPACE.md,
-  },
+  banner: {padding: SPACE.md},
+  sign: {flexDirection: 'row', alignItems: 'center', gap: SPACE.lg},
   words: {flex: 1, gap: SPACE.xs},
   code: {letterSpacing: 2},
+  faces: {flexDirection: 'row', justifyContent: 'space-between'},
+  free: {
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: COLORS.paperEdge,
+    backgroundColor: COLORS.paperShade,
+  },
 });

@@ -1,14 +1,12 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {RADIUS, SPACE, TOUCH_SIZE} from '../../config/tokens';
+import {SPACE, TOUCH_SIZE} from '../../config/tokens';
 import type {GameTeam} from '../../game';
 import type {LobbySeat} from '../../network/lobby';
 import {RoundButton} from '../common/RoundButton';
-import {Springy} from '../common/Springy';
-import {useTone} from '../common/tones';
 import {Words} from '../common/Words';
 import {Portrait} from '../profile/Portrait';
 import {TeamName} from './TeamName';
@@ -30,39 +28,31 @@ export function SeatRow({
   onRemove,
 }: SeatRowProps): ReactElement {
   const {t} = useTranslation();
-  const {face, ink} = useTone('quiet');
   const {name, avatar, connected} = seat;
   return (
     <View style={styles.row}>
       <View style={!connected && styles.away}>
-        <Portrait avatar={avatar} size={40} />
+        <Portrait avatar={avatar} size={44} />
       </View>
       <View style={styles.name}>
         <Words variant="strong" numberOfLines={2}>
           {name}
         </Words>
+        {team && <TeamName team={team} />}
         {!connected && (
-          <Words variant="caption" soft numberOfLines={1}>
+          <Words variant="caption" soft>
             {t('together.rivals.disconnected')}
           </Words>
         )}
       </View>
-      {team &&
-        (onChangeTeam ? (
-          <Springy
-            label={t('together.teams.change', {name, team: team.name})}
-            onPress={() => onChangeTeam(seat)}
-            style={[styles.team, face, {borderColor: team.color}]}>
-            <TeamName team={team} />
-            <View>
-              <ChevronDown size={16} color={ink} strokeWidth={3} />
-            </View>
-          </Springy>
-        ) : (
-          <View style={styles.team}>
-            <TeamName team={team} />
-          </View>
-        ))}
+      {team && onChangeTeam && (
+        <RoundButton
+          icon={ArrowLeftRight}
+          label={t('together.teams.change', {name, team: team.name})}
+          onPress={() => onChangeTeam(seat)}
+          style={{borderColor: team.color}}
+        />
+      )}
       {onRemove && (
         <RoundButton
           icon={UserMinus}
@@ -83,12 +73,4 @@ const styles = StyleSheet.create({
   },
   away: {opacity: 0.45},
   name: {flex: 1},
-  team: {
-    maxWidth: '42%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: SPACE.sm,
-    borderRadius: RADIUS.md,
-  },
 });

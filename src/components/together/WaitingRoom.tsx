@@ -1,4 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Search from 'lucide-react-native/icons/search';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
@@ -7,7 +8,9 @@ import type {GuestView} from '../../network/guest';
 import type {Lobby} from '../../network/lobby';
 import type {Address} from '../../services/network';
 import {Notice} from '../common/Notice';
+import {Pill} from '../common/Pill';
 import {Columns} from '../layout/Columns';
+import {useScreens} from '../layout/navigation';
 import {Page} from '../layout/Page';
 import {GamePlan} from './GamePlan';
 import {RoomBanner} from './RoomBanner';
@@ -26,6 +29,7 @@ export function WaitingRoom({
   connection,
 }: WaitingRoomProps): ReactElement {
   const {t} = useTranslation();
+  const screens = useScreens();
   const trouble = useTrouble({connection});
   useKeepAwake();
   return (
@@ -39,11 +43,24 @@ export function WaitingRoom({
       <Columns
         first={
           <>
-            <RoomBanner host={address.host} code={toRoomCode(address)} />
+            <RoomBanner
+              host={address.host}
+              code={toRoomCode(address)}
+              seats={lobby.seats}
+            />
             <GamePlan lobby={lobby} />
           </>
         }
-        second={<SeatList lobby={lobby} />}
+        second={
+          <>
+            <SeatList lobby={lobby} />
+            <Pill
+              icon={Search}
+              label={t('together.guest.otherGame')}
+              onPress={() => screens.popTo('Join')}
+            />
+          </>
+        }
       />
     </Page>
   );

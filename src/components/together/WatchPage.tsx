@@ -8,13 +8,8 @@ import {useBackButton} from '../../hooks/useBackButton';
 import {useMatchState} from '../../hooks/useMatchState';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {RoundButton} from '../common/RoundButton';
-import {Page, PAGE_GUTTER, PAGE_MAX_WIDTH} from '../layout/Page';
+import {Page, PAGE_GUTTER} from '../layout/Page';
 import {WatchedBoard} from './WatchedBoard';
-
-/** The height of the page's bar and footer, and of a board's captions. */
-const PAGE_FRAME = 170;
-const CAPTIONS = 125;
-const LEAST_FIGURE = 96;
 
 interface WatchPageProps {
   match: Match;
@@ -22,14 +17,14 @@ interface WatchPageProps {
   onManage(): void;
 }
 
-/** Every board at once, for a host who only runs the game. */
+/** Every board at once, with no scrolling, for a host who only runs the game. */
 export function WatchPage({
   match,
   footer,
   onManage,
 }: WatchPageProps): ReactElement {
   const {t} = useTranslation();
-  const {tablet, width, height} = useScreenSize();
+  const {landscape} = useScreenSize();
   const state = useMatchState(match, whole => whole);
   useBackButton(onManage);
 
@@ -37,16 +32,16 @@ export function WatchPage({
   const boards = state.boards.filter(({id}) =>
     players.some(({boardId}) => boardId === id),
   );
-  const columns = tablet && [3, 5, 6].includes(boards.length) ? 3 : 2;
-  const rowWidth = Math.min(width, PAGE_MAX_WIDTH) - 2 * PAGE_GUTTER;
-  const rows = Math.ceil(boards.length / columns);
-  const tallest = Math.max(
-    LEAST_FIGURE,
-    (height - PAGE_FRAME) / rows - CAPTIONS,
-  );
+  const shortSide = boards.length > 2 ? 2 : 1;
+  const longSide = Math.ceil(boards.length / shortSide);
+  const cell = {
+    width: `${Math.floor(100 / (landscape ? longSide : shortSide))}%`,
+    height: `${Math.floor(100 / (landscape ? shortSide : longSide))}%`,
+  } as const;
 
   return (
     <Page
+      fixed
       title={t(
         state.game.mode === 'race'
           ? 'together.modes.race'
@@ -62,15 +57,11 @@ export function WatchPage({
       footer={footer}
       onBack={onManage}>
       <View style={styles.grid}>
-        {          boards.map(board => (
-            <WatchedBoard
-              key={board.id}
-              state={state}
-              board={board}
-              width={Math.floor((rowWidth + SPACE.md) / columns - SPACE.md)}
-              tallest={tallest}
-            />
-          ))}
+        {boards.map(board => (
+          <View key={board.id} style={[styles.cell, cell]}>
+            <WatchedBoard state={state} board={board} />
+          </View>
+        ))}
       </View>
     </Page>
   );
@@ -78,9 +69,11 @@ export function WatchPage({
 
 const styles = StyleSheet.create({
   grid: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: SPACE.md,
+    marginHorizontal: PAGE_GUTTER - SPACE.xs,
   },
+  cell: {padding: SPACE.xs},
 });

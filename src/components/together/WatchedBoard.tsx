@@ -10,11 +10,15 @@ import {
   type GameState,
   type Player,
 } from '../../game';
+import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {Card} from '../common/Card';
 import {Words} from '../common/Words';
 import {Portrait} from '../profile/Portrait';
 import {FigureArt} from '../puzzle/FigureArt';
 import {TeamName} from './TeamName';
+
+/** Kept clear beside the figure, for its count of pieces. */
+const CORNER = 28;
 
 interface BuilderProps {
   player: Player;
@@ -25,7 +29,7 @@ function Builder({
 }: BuilderProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <View style={styles.row}>
+    <View style={styles.builder}>
       <Portrait avatar={avatar} size={36} />
       <View style={styles.fill}>
         <Words variant="strong" numberOfLines={1}>
@@ -44,18 +48,12 @@ function Builder({
 interface WatchedBoardProps {
   state: GameState;
   board: GameBoard;
-  width: number;
-  /** The most height that the figure may take. */
-  tallest: number;
 }
 
-export function WatchedBoard({
-  state,
-  board,
-  width,
-  tallest,
-}: WatchedBoardProps): ReactElement {
+/** Fills its parent. The figure takes what the names leave. */
+export function WatchedBoard({state, board}: WatchedBoardProps): ReactElement {
   const {t} = useTranslation();
+  const [room, measure] = useMeasuredSize();
   const tangram = findTangram(state.game.tangramId);
   const builders = contestants(state).filter(
     ({boardId}) => boardId === board.id,
@@ -73,34 +71,46 @@ export function WatchedBoard({
         name,
         placed,
       })}
-      style={[styles.card, {width}]}>
-      <View style={styles.row}>
-        <View style={styles.fill}>{team && <TeamName team={team} />}</View>
-        {won && <Crown size={22} color={COLORS.amber} fill={COLORS.sun} />}
-        <Words variant="heading" color={COLORS.violet}>
-          {t('together.rivals.count', {placed})}
-        </Words>
+      style={styles.card}>
+      {team && <TeamName team={team} />}
+      <View style={styles.fill} onLayout={measure}>
+        <View style={[StyleSheet.absoluteFill, styles.figure]}>
+          {tangram && room && (
+            <FigureArt
+              placements={tangram.targets}
+              filled={board.placed}
+              look="silhouette"
+              size={Math.min(room.width - 2 * CORNER, room.height * 0.92)}
+            />
+          )}
+        </View>
+        <View style={styles.corner}>
+          <Words variant="strong" color={COLORS.violet}>
+            {t('together.rivals.count', {placed})}
+          </Words>
+          {won && <Crown size={22} color={COLORS.amber} fill={COLORS.sun} />}
+        </View>
       </View>
-      <View style={styles.figure}>
-        {tangram && (
-          <FigureArt
-            placements={tangram.targets}
-            filled={board.placed}
-            look="silhouette"
-            size={Math.min(width - 2 * SPACE.lg, tallest)}
-          />
-        )}
+      <View style={styles.builders}>
+        {builders.map(player => (
+          <Builder key={player.profileId} player={player} />
+        ))}
       </View>
-      {builders.map(player => (
-        <Builder key={player.profileId} player={player} />
-      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {padding: SPACE.md, gap: SPACE.sm},
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACE.sm},
+  card: {flex: 1, padding: SPACE.sm, gap: SPACE.xs, overflow: 'hidden'},
   fill: {flex: 1},
-  figure: {alignItems: 'center'},
+  figure: {alignItems: 'center', justifyContent: 'center'},
+  corner: {alignSelf: 'flex-end', alignItems: 'center', minWidth: CORNER},
+  builders: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs},
+  builder: {
+    flexGrow: 1,
+    flexBasis: 130,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
 });
