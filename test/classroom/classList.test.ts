@@ -61,12 +61,9 @@ describe('"Lee, Sam"', () => {
   });
 
   test('is not asked about beside a column of teams', () => {
-    expect(namesIn('Sam,Red\nMaya,Blue\nZoë,Red\nLeo,Blue')).toEqual([
-      'Sam',
-      'Maya',
-      'Zoë',
-      'Leo',
-    ]);
+    const names = ['Sam', 'Maya', 'Zoë', 'Leo', 'Ava', 'Ben'];
+    const lines = names.map((name, at) => `${name},${at % 2 ? 'Red' : 'Blue'}`);
+    expect(namesIn(lines.join('\n'))).toEqual(names);
   });
 });
 

@@ -46,8 +46,7 @@ function withoutCategories(rows: readonly string[][]): string[][] {
     rows.map(row => nameIn(row[column] ?? '')).filter(Boolean),
   );
   const isCategory = columns.map(
-    names =>
-      names.length > PATTERN_ROWS && new Set(names).size * 2 <= names.length,
+    names => new Set(names).size * PATTERN_ROWS <= names.length,
   );
   const hasOthers = columns.some(
     (names, column) => names.length > 0 && !isCategory[column],
