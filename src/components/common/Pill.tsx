@@ -20,7 +20,7 @@ export function Pill({
   style,
   ...rest
 }: PillProps): ReactElement {
-  const {face, ink} = useTone(tone);
+  const {face, ink} = useTone(rest.disabled ? 'quiet' : tone);
   return (
     <Springy {...rest} style={[styles.pill, big && styles.big, face, style]}>
       {Glyph && (

@@ -18,7 +18,7 @@ export function RoundButton({
   style,
   ...rest
 }: RoundButtonProps): ReactElement {
-  const {face, ink} = useTone(tone);
+  const {face, ink} = useTone(rest.disabled ? 'quiet' : tone);
   return (
     <Springy
       {...rest}

@@ -99,5 +99,5 @@ export function Springy({
 
 const styles = StyleSheet.create({
   target: {minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, cursor: 'pointer'},
-  disabled: {opacity: 0.45, cursor: 'auto'},
+  disabled: {opacity: 0.6, cursor: 'auto'},
 });
