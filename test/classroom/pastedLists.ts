@@ -82,6 +82,17 @@ export const PASTED_LISTS = {
   'in columns without a header':
     '1001\tSam Lee\tM\t2018-03-04\n1002\tMaya Patel\tF\t2018-05-06\n1003\tZoë Berg\tF\t4 May 2018',
   'after a column for the class': 'Class 3\tSam\nClass 3\tMaya\nClass 3\tZoë',
+  'in columns, one without a number': '\tSam\n2\tMaya\n3\tZoë\n4\t',
+  'beside a remark with a semicolon':
+    'Name,Notes\nSam,glasses; sits in front\nMaya,none\nZoë,new',
+  'with a remark on a cell’s second line':
+    'Name\tAge\n"Lee, Sam\nnew"\t8\nMaya\t9\nZoë\t8',
+  'all in one spreadsheet cell': '"Sam Lee\nMaya Patel\nZoë Berg"',
+  'in a code block from a chat': '```text\nSam\nMaya\nZoë\n```',
+  'after a team’s name': 'Foxes: Sam, Maya, Zoë',
+  'between slashes': 'Sam / Maya / Zoë',
+  'under a header of two rows':
+    'Details,Marks\nStudent,Math\nSam Lee,4\nMaya Patel,5\nZoë Berg,6',
   'in Spanish columns':
     'Lista de alumnos 3º B\nNº;Apellidos;Nombre\n1;García López;Sam\n2;Ruiz Díaz;Maya\n3;Núñez;Zoë',
   'in Spanish columns with two surnames':

@@ -3,7 +3,7 @@ import {
   OTHER_CELLS,
   PARTICLES,
   plainWords,
-  PUPIL_SURNAMES,
+  ALSO_SURNAMES,
   PUPIL_WORDS,
   TITLE_STARTS,
   TITLE_WORDS,
@@ -19,6 +19,9 @@ export interface ListedName {
 
 /** "María del Carmen García de la Cruz" has seven. More is a sentence. */
 const MOST_WORDS = 7;
+
+/** Room for a name, an address and a remark. */
+const LONGEST_CELL = 500;
 
 const DATE = /^(\d\d?\.? )?\p{L}+\.?( \d\d?,?)? 20\d\d$/u;
 
@@ -45,7 +48,7 @@ export function isAboutClass(text: string): boolean {
     TITLE_STARTS.has(words[0]) ||
     words.some(word => TITLE_WORDS.has(word)) ||
     NAME_WORDS.has(words[0]) ||
-    (PUPIL_WORDS.has(words[0]) && !PUPIL_SURNAMES.has(words[0])) ||
+    (PUPIL_WORDS.has(words[0]) && !ALSO_SURNAMES.has(words[0])) ||
     /\b(students|pupils|\d+ Schüler|CP|C[EM][12])\b/.test(text)
   );
 }
@@ -57,7 +60,10 @@ function withoutLabel(text: string): string {
     return text;
   }
   const isLabel =
-    isAboutClass(before) || !/\p{L}/u.test(before) || !after.trim();
+    isAboutClass(before) ||
+    !/\p{L}/u.test(before) ||
+    !after.trim() ||
+    (/^ ?\p{Lu}\p{L}/u.test(after) && !OTHER_CELLS.has(plainWords(after)[0]));
   return isLabel ? after : before;
 }
 
@@ -82,6 +88,9 @@ export function isTitle(cell: string): boolean {
 
 /** The name in a cell, without numbering or notes. Empty if it holds none. */
 export function nameIn(cell: string): string {
+  if (cell.length > LONGEST_CELL) {
+    return '';
+  }
   const words = withoutNotes(cell)
     .replace(/^[^\p{L}\d]*((no|nr|n[°º])\.? ?)?\d+[^\p{L}\d]+/iu, '')
     .split(' ')

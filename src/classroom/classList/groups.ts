@@ -6,7 +6,7 @@ export type Group = string[];
 
 const NUMBERED = /^[#(]?\d+\b|^[-–•*·▪◦]/;
 const NEXT_NUMBER = / \d+[.)] ?(?=\p{L})/u;
-const AND = /(?:^| )(?:and|und|et|&) /;
+const AND = /(?:^| )(?:and|und|et|[&/]) /;
 
 /** Fewer rows than this show no pattern. */
 const PATTERN_ROWS = 3;
@@ -34,7 +34,7 @@ function titlesAmong(rows: readonly string[][]): string[][] {
     // "Class 3B" at the start of most rows is a column, not a title.
     ...(worded.length * 2 <= rows.length ? worded : []),
     ...(opening * 2 <= rows.length ? rows.slice(0, Math.max(0, opening)) : []),
-    ...aboveAll(isNumbered),
+    ...aboveAll(isNumbered).filter(row => row[0] && !isWide(row)),
     ...aboveAll(isWide).filter(row => row.join('').includes(' ')),
   ];
 }
@@ -43,7 +43,7 @@ function titlesAmong(rows: readonly string[][]): string[][] {
 function withoutCategories(rows: readonly string[][]): string[][] {
   const width = Math.max(0, ...rows.map(row => row.length));
   const columns = Array.from({length: width}, (_, column) =>
-    rows.map(row => nameIn(row[column] ?? '')).filter(Boolean),
+    rows.map(row => row[column] && nameIn(row[column])).filter(Boolean),
   );
   const isCategory = columns.map(
     names => new Set(names).size * PATTERN_ROWS <= names.length,

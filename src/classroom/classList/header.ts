@@ -1,6 +1,7 @@
 import {isAboutClass, nameIn} from './cells';
 import {lineOf, widthOf} from './table';
 import {
+  ALSO_SURNAMES,
   FILLER_WORDS,
   FIRST_NAME_WORDS,
   NAME_WORDS,
@@ -61,13 +62,15 @@ export function findHeader(rows: readonly string[][]): string[] | undefined {
   let header: string[] | undefined;
   let namesAbove = 0;
   for (const row of rows) {
-    const headings = row.filter(headingIn).length;
-    // Further down, a lone "Kind" or "Child" is somebody's surname.
-    if (headings > (namesAbove > MOST_PLAIN_TITLES ? 1 : 0)) {
+    const headings = row.filter(headingIn);
+    const mayBeSurname = headings.every(cell =>
+      ALSO_SURNAMES.has(plainWords(cell).join(' ')),
+    );
+    const isHighEnough = namesAbove <= (mayBeSurname ? 0 : MOST_PLAIN_TITLES);
+    if (headings.length > (isHighEnough ? 0 : 1)) {
       header = header && widthOf(header) >= widthOf(row) ? header : row;
-    } else if (!row.some(isAboutClass)) {
-      const names = row.filter(nameIn).length;
-      namesAbove += names > 1 ? Infinity : names;
+    } else if (!row.some(isAboutClass) && row.some(nameIn)) {
+      namesAbove += 1;
     }
   }
   return header;

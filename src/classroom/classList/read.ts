@@ -24,8 +24,8 @@ export type ClassList =
 /** Surname, second surname, first name and middle name. More make a list. */
 const MOST_NAME_PARTS = 4;
 
-/** Titles, totals and numbered empty lines may outnumber the pupils this far. */
-const MOST_ROWS = CLASS_LIST_LIMITS.pupils * 5;
+/** In rows or columns. Titles and numbered blanks may outnumber the pupils this far. */
+const LONGEST_SIDE = CLASS_LIST_LIMITS.pupils * 5;
 
 /** What is left of an accent after a file was opened in the wrong encoding. */
 const GARBLED = /\uFFFD|Ã[\u00A0-\u00BF]/;
@@ -94,7 +94,10 @@ export function readClassList(pasted: string, reading?: Reading): ClassList {
     return {status: 'refused', reason: 'garbled'};
   }
   const rows = rowsIn(pasted);
-  if (rows.length > MOST_ROWS) {
+  if (
+    rows.length > LONGEST_SIDE ||
+    rows.some(row => row.length > LONGEST_SIDE)
+  ) {
     return {status: 'refused', reason: 'tooMany'};
   }
   const header = findHeader(rows) ?? [];

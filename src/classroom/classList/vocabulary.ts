@@ -51,8 +51,8 @@ export const PUPIL_WORDS = wordsIn(`
   eleve eleves enfant enfants
 `);
 
-/** Words for a pupil that are surnames too, and so never make a title. */
-export const PUPIL_SURNAMES = wordsIn('child kind schuler schueler');
+/** Words for headings that are surnames too, and so prove nothing alone. */
+export const ALSO_SURNAMES = wordsIn('child last given kind schuler schueler');
 
 /** These add nothing to a heading, as in "Nom de l’élève" or "Schüler/in". */
 export const FILLER_WORDS = wordsIn(`
