@@ -7,7 +7,6 @@ import type {ClassroomBridge} from '../services/classroom';
 import {rowChange, type AppStore, type RowChange} from '../storage';
 import {Job} from '../storage/job';
 import {Timers} from '../storage/timers';
-import {inTime} from './inTime';
 import {attemptRow, REPORTS_ROW, type Report} from './rows';
 
 function isSameAttempt(one: Report, other: Report): boolean {
@@ -68,7 +67,7 @@ export class Reporter {
   private async send(report: Report): Promise<void> {
     const {profiles} = this.store.state.getState();
     if (profiles.some(({id}) => id === report.profileId)) {
-      await inTime(this.timers, BRIDGE_TIMEOUT_MS, this.tell(report));
+      await this.timers.within(BRIDGE_TIMEOUT_MS, this.tell(report));
     }
     this.store.updateRow(REPORTS_ROW, queue =>
       queue?.filter(

@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {findActivity} from '../classroom/activities';
-import {inTime} from '../classroom/inTime';
 import {
   ACTIVITY_PATIENCE_MS,
   ACTIVITY_RETRY,
@@ -36,8 +35,7 @@ export function useActivitySearch(code: string | undefined): ActivitySearch {
     );
     void new Job(timers, ACTIVITY_RETRY, async () => {
       try {
-        const activity = await inTime(
-          timers,
+        const activity = await timers.within(
           BRIDGE_TIMEOUT_MS,
           findActivity(store, classroom, code, Date.now),
         );

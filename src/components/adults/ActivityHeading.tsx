@@ -7,11 +7,12 @@ import type {Skill} from '../../types/profile';
 import {Words} from '../common/Words';
 import {activityScope} from './wording';
 
-const SIGN_FILLS: Record<Skill, string> = {
-  add: COLORS.mint,
-  sub: COLORS.sky,
-  mul: COLORS.coral,
-  div: COLORS.lilac,
+/** A small sum, because × on its own looks like a button that closes something. */
+const EMBLEMS: Record<Skill, {fill: string; operands: number[]}> = {
+  add: {fill: COLORS.mint, operands: [3, 4]},
+  sub: {fill: COLORS.sky, operands: [7, 2]},
+  mul: {fill: COLORS.coral, operands: [2, 3]},
+  div: {fill: COLORS.lilac, operands: [8, 2]},
 };
 
 interface ActivityHeadingProps {
@@ -20,20 +21,19 @@ interface ActivityHeadingProps {
   children?: ReactNode;
 }
 
-/** An activity's sign, skill, length and range. */
+/** An activity's skill, length and range. */
 export function ActivityHeading({
   activity,
   children,
 }: ActivityHeadingProps): ReactElement {
   const {t} = useTranslation();
   const {skill} = activity;
+  const {fill, operands} = EMBLEMS[skill];
   return (
     <View style={styles.row}>
-      <View
-        aria-hidden
-        style={[styles.sign, {backgroundColor: SIGN_FILLS[skill]}]}>
-        <Words variant="hero" color={COLORS.ink} allowFontScaling={false}>
-          {t(`common.signs.${skill}`)}
+      <View aria-hidden style={[styles.emblem, {backgroundColor: fill}]}>
+        <Words variant="heading" color={COLORS.ink} allowFontScaling={false}>
+          {operands.join(t(`common.signs.${skill}`))}
         </Words>
       </View>
       <View style={styles.words}>
@@ -47,7 +47,7 @@ export function ActivityHeading({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACE.md},
-  sign: {
+  emblem: {
     width: 52,
     height: 52,
     borderRadius: RADIUS.md,

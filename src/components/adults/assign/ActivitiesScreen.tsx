@@ -5,13 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import {ACTIVITIES_ROW} from '../../../classroom/rows';
 import {ACTIVITIES_PER_PAGE} from '../../../config/classroom';
 import {useDeviceRow} from '../../../hooks/useDeviceRow';
-import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
+import {useScreenSize} from '../../../hooks/useScreenSize';
 import {EmptyState} from '../../common/EmptyState';
 import {Pill} from '../../common/Pill';
 import {Words} from '../../common/Words';
 import {fitTiles, TILE_GAP} from '../../layout/fitTiles';
 import {useScreens} from '../../layout/navigation';
-import {Page} from '../../layout/Page';
+import {Page, PAGE_GUTTER, PAGE_MAX_WIDTH} from '../../layout/Page';
 import {Unready} from '../../progress/Unready';
 import {ActivityTile} from '../ActivityTile';
 
@@ -22,7 +22,8 @@ export function ActivitiesScreen(): ReactElement {
   const screens = useScreens();
   const kept = useDeviceRow(ACTIVITIES_ROW);
   const [limit, setLimit] = useState(ACTIVITIES_PER_PAGE);
-  const [size, measure] = useMeasuredSize();
+  const pageWidth = Math.min(useScreenSize().width, PAGE_MAX_WIDTH);
+  const {width} = fitTiles(pageWidth - 2 * PAGE_GUTTER, LEAST_TILE_WIDTH);
   const activities = kept.value ?? [];
   return (
     <Page
@@ -47,20 +48,15 @@ export function ActivitiesScreen(): ReactElement {
       {activities.length > 0 && (
         <>
           <Words soft>{t('adults.assign.listHint')}</Words>
-          <View onLayout={measure} style={styles.tiles}>
-            {size &&
-              activities
-                .slice(0, limit)
-                .map(activity => (
-                  <ActivityTile
-                    key={activity.id}
-                    activity={activity}
-                    width={fitTiles(size.width, LEAST_TILE_WIDTH).width}
-                    onPress={() =>
-                      screens.navigate('ActivityResults', {activity})
-                    }
-                  />
-                ))}
+          <View style={styles.tiles}>
+            {activities.slice(0, limit).map(activity => (
+              <ActivityTile
+                key={activity.id}
+                activity={activity}
+                width={width}
+                onPress={() => screens.navigate('ActivityResults', {activity})}
+              />
+            ))}
           </View>
         </>
       )}

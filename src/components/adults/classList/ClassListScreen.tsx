@@ -4,8 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {GRADE_PRESETS, GRADES, type Grade} from '../../../config/presets';
 import {starterProfile} from '../../../config/profiles';
+import {useAdultLock} from '../../../hooks/useAdultGate';
 import {useAppStore} from '../../../hooks/useAppStore';
 import {useClassList} from '../../../hooks/useClassList';
+import {useScreenSize} from '../../../hooks/useScreenSize';
 import {newId} from '../../../utils/ids';
 import {Card} from '../../common/Card';
 import {Chip} from '../../common/Chip';
@@ -24,11 +26,14 @@ export function ClassListScreen(): ReactElement {
   const screens = useScreens();
   const store = useAppStore();
   const {faults, scrollRef, showFirstFault} = useFaultFinder();
+  const {tablet} = useScreenSize();
+  const locked = useAdultLock();
   const draft = useClassList();
   const [grade, setGrade] = useState<Grade>();
   const [refused, setRefused] = useState(false);
   const [added, setAdded] = useState(0);
   const pupils = draft.newcomers.filter(({included}) => included);
+  const hasList = pupils.length > 0 || draft.list.status === 'unclear';
 
   // After the render that lifts the unsaved guard.
   useEffect(() => {
@@ -87,20 +92,22 @@ export function ClassListScreen(): ReactElement {
       }>
       <FaultsContext value={faults}>
         <Columns
-          first={<PasteCard draft={draft} />}
+          first={
+            <>
+              <PasteCard draft={draft} />
+              {tablet && level}
+            </>
+          }
           second={
             <>
               <PreviewCard draft={draft} />
-              {level}
+              {!tablet && level}
             </>
           }
         />
       </FaultsContext>
-      <UnsavedGuard
-        unsaved={
-          added === 0 && (pupils.length > 0 || draft.list.status === 'unclear')
-        }
-      />
+      {/* A hidden screen cannot ask, and must not bar the way Home. */}
+      <UnsavedGuard unsaved={hasList && added === 0 && !locked} />
     </Page>
   );
 }

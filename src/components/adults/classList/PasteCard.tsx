@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     fontSize: 17,
     textAlignVertical: 'top',
   },
-  tall: {height: 300},
+  tall: {height: 280},
 });

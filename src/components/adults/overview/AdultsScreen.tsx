@@ -23,6 +23,7 @@ export function AdultsScreen({
   const screens = useScreens();
   const gate = useGate();
   const locked = useAdultLock();
+  const canLock = useHasPin();
   const summaries = useSummaries();
   const [choosingPin, setChoosingPin] = useState(false);
 
@@ -45,7 +46,7 @@ export function AdultsScreen({
     <Page
       title={t('home.adults')}
       actions={
-        useHasPin() && (
+        canLock && (
           <RoundButton
             icon={Lock}
             label={t('adults.pin.lock')}

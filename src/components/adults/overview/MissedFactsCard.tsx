@@ -5,7 +5,11 @@ import {StyleSheet, View} from 'react-native';
 import {CLASS_MISSED_FACTS} from '../../../config/classroom';
 import {RADIUS, SPACE} from '../../../config/tokens';
 import {spokenFact, writtenStep} from '../../../i18n/mathWords';
-import {mostMissedFacts, type ProgressSummary} from '../../../progress';
+import {
+  mostMissedFacts,
+  type MissedFact,
+  type ProgressSummary,
+} from '../../../progress';
 import {factKey, resultOf} from '../../../questions';
 import type {Fact} from '../../../types/question';
 import {Card} from '../../common/Card';
@@ -14,6 +18,32 @@ import {useTone} from '../../common/tones';
 import {Words} from '../../common/Words';
 import {FactDialog} from '../../progress/FactDialog';
 
+interface FactRowProps extends MissedFact {
+  onPress(): void;
+}
+
+function FactRow({fact, misses, players, onPress}: FactRowProps): ReactNode {
+  const {t} = useTranslation();
+  const {face} = useTone('quiet');
+  const note = [
+    t('progress.work.misses', {count: misses}),
+    t('adults.facts.pupils', {count: players}),
+  ].join(' · ');
+  return (
+    <Springy
+      label={`${spokenFact(t, fact)} ${note}`}
+      onPress={onPress}
+      style={[styles.row, face]}>
+      <Words variant="heading">
+        {writtenStep(t, fact)} = {resultOf(fact)}
+      </Words>
+      <Words variant="caption" soft>
+        {note}
+      </Words>
+    </Springy>
+  );
+}
+
 interface MissedFactsCardProps {
   summaries: Record<string, ProgressSummary>;
 }
@@ -21,32 +51,17 @@ interface MissedFactsCardProps {
 /** What the class as a whole should go over. It names no child. */
 export function MissedFactsCard({summaries}: MissedFactsCardProps): ReactNode {
   const {t} = useTranslation();
-  const {face} = useTone('quiet');
   const [opened, setOpened] = useState<Fact>();
-  const missed = mostMissedFacts(
+  const rows = mostMissedFacts(
     Object.values(summaries).map(({learning}) => learning),
     CLASS_MISSED_FACTS,
-  );
-  const rows = missed.map(({fact, misses, players}) => {
-    const note = [
-      t('progress.work.misses', {count: misses}),
-      t('adults.facts.pupils', {count: players}),
-    ].join(' · ');
-    return (
-      <Springy
-        key={factKey(fact)}
-        label={`${spokenFact(t, fact)} ${note}`}
-        onPress={() => setOpened(fact)}
-        style={[styles.row, face]}>
-        <Words variant="heading">
-          {writtenStep(t, fact)} = {resultOf(fact)}
-        </Words>
-        <Words variant="caption" soft>
-          {note}
-        </Words>
-      </Springy>
-    );
-  });
+  ).map(missed => (
+    <FactRow
+      key={factKey(missed.fact)}
+      {...missed}
+      onPress={() => setOpened(missed.fact)}
+    />
+  ));
   return (
     rows.length > 0 && (
       <Card paper icon={Sprout} title={t('adults.facts.title')}>

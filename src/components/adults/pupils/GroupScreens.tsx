@@ -100,11 +100,12 @@ export function GroupTeamScreen({
   route,
 }: ScreenProps<'GroupTeam'>): ReactElement {
   const pupils = useGroup(route.params.profileIds);
+  const locked = useAdultLock();
   const [teamId, setTeamId] = useState(pupils.at(0)?.teamId);
   return (
     <GroupForm changed="team" pupils={pupils} change={{teamId}}>
       {/* Unmounted with the lock, so that its dialog does not stay in front. */}
-      {!useAdultLock() && <TeamField teamId={teamId} onChange={setTeamId} />}
+      {!locked && <TeamField teamId={teamId} onChange={setTeamId} />}
     </GroupForm>
   );
 }
