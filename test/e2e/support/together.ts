@@ -5,7 +5,7 @@ import {pickFigure} from './picker';
 import {createProfile, type ProfileChoices} from './profiles';
 
 /** Chromium draws a tab that is behind another only once a second. */
-async function newWindow(context: BrowserContext): Promise<Page> {
+export async function newWindow(context: BrowserContext): Promise<Page> {
   const opener = await context.newPage();
   const opening = opener.waitForEvent('popup');
   await opener.evaluate(() => open('about:blank', '', 'popup') !== null);

@@ -1,6 +1,7 @@
 import type {BrowserContext, Locator, Page} from '@playwright/test';
 import {button, choice, launch} from '../device';
 import {exposeProps, PLAIN, wear, type Look} from '../looks';
+import {newWindow} from '../together';
 
 /** As long as a name may be, in wide letters. */
 export const LONG_NAME = 'Maximiliane Wolfgang';
@@ -30,7 +31,7 @@ export class Guide {
 
   /** One more device, at Home. */
   async open(query: Record<string, string> = {}): Promise<Page> {
-    const page = await this.context.newPage();
+    const page = await newWindow(this.context);
     await page.addInitScript(exposeProps);
     await launch(page, query);
     for (const setting of this.options.settings ?? []) {
@@ -54,9 +55,7 @@ export class Guide {
     for (const look of this.options.looks) {
       if (field || !look.keyboard) {
         await wear(page, look);
-        await (look.keyboard ? field : mark)!.evaluate(element =>
-          (element as Element).scrollIntoView({block: 'nearest'}),
-        );
+        await (look.keyboard ? field : mark)!.evaluate(reveal);
         await this.options.visit({
           page,
           name,
@@ -72,6 +71,14 @@ export class Guide {
   longStop(name: string, landmark: Locator): Promise<void> {
     return this.stop(name, landmark, true);
   }
+}
+
+/** Runs in the page: scrolls no further from the top than it must. */
+function reveal(element: Element): void {
+  for (let view = element.parentElement; view; view = view.parentElement) {
+    view.scrollTop = 0;
+  }
+  element.scrollIntoView({block: 'nearest'});
 }
 
 /** The open dialog, or else the screen. */

@@ -1,3 +1,5 @@
+import {backup} from './backup';
+import {activity, adults, setup} from './classroom';
 import {failures} from './failures';
 import {progress, settings, start} from './family';
 import {solo, split} from './games';
@@ -13,6 +15,10 @@ export const TOUR: Record<string, (guide: Guide) => Promise<void>> = {
   joining,
   race,
   teams,
+  setup,
+  adults,
+  activity,
+  backup,
   settings,
   failures,
 };

@@ -38,7 +38,9 @@ export async function joining(guide: Guide): Promise<void> {
   await createProfile(page, 'Mia');
   await tap(page, 'Join game');
   await guide.stop('no wifi', shown(page, /^Connect to Wi-Fi/));
+  await tap(page, 'Back');
   await flip(page, wifi, 'refused');
+  await tap(page, 'Join game');
   await guide.stop('not allowed', shown(page, /turn on Local Network/));
   await tap(page, 'Back');
   await flip(page, wifi, 'on');
@@ -96,6 +98,8 @@ export async function race(guide: Guide): Promise<void> {
   await guide.stop('host lost', shown(lost, /^No host/));
   await guide.stop('rivals', guest.getByRole('img', {name: /disconnected/}));
   await tap(host, 'End game');
+  await guide.stop('end early', host.getByRole('dialog'));
+  await tap(host, 'End for everyone');
   await guide.longStop('summary', shown(guest, 'Sam wins!'));
   await tap(host, 'Play again', 'Back');
   await guide.stop('close room', host.getByRole('dialog'));
@@ -133,6 +137,6 @@ export async function teams(guide: Guide): Promise<void> {
   await guide.stop('remove', heading(teacher, 'Remove Leo?'));
   await tap(teacher, 'Cancel', 'Close');
   await solvePuzzle(mia, 4);
-  await tap(teacher, 'End game');
+  await tap(teacher, 'End game', 'End for everyone');
   await guide.longStop('summary', shown(teacher, 'Owls finished first!'));
 }
