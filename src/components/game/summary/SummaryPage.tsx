@@ -9,8 +9,8 @@ import {Words} from '../../common/Words';
 import {Columns} from '../../layout/Columns';
 import {Page} from '../../layout/Page';
 import {EarnedBadges} from '../../progress/EarnedBadges';
+import {GoalMeter} from '../../progress/GoalMeter';
 import {AnswerReview} from './AnswerReview';
-import {GoalToday} from './GoalToday';
 import {headlineOf} from './headline';
 import {hasWon, type Outcome} from './outcome';
 import {ResultCard} from './ResultCard';
@@ -67,7 +67,7 @@ export function SummaryPage({
       team={teams.find(({id}) => id === participant.teamId)}
       won={hasWon(game, participant)}>
       {!past && ownIds.includes(participant.profileId) && (
-        <GoalToday profileId={participant.profileId} />
+        <GoalMeter profileId={participant.profileId} />
       )}
     </ResultCard>
   ));
