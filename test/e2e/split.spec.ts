@@ -1,7 +1,24 @@
 import {button, expect, launch, shown, SIZES, test} from './support/device';
-import {answerRightly, earnPieces, openQuestion, panelOf, prepareAnswer, readQuestion, resultOf, score, showPuzzle, solvePuzzle, startFigure} from './support/play';
+import {
+  answerRightly,
+  earnPieces,
+  openQuestion,
+  panelOf,
+  prepareAnswer,
+  readQuestion,
+  resultOf,
+  score,
+  showPuzzle,
+  solvePuzzle,
+  startFigure,
+} from './support/play';
 import {createProfile} from './support/profiles';
-import {holdOverSlot, placedPieces, placePiece, silhouette} from './support/puzzle';
+import {
+  holdOverSlot,
+  placedPieces,
+  placePiece,
+  silhouette,
+} from './support/puzzle';
 import {startSplit} from './support/together';
 import {middleOf, touch} from './support/touch';
 
@@ -23,7 +40,9 @@ async function rightKey(half) {
   return prepareAnswer(half, question, question.blank);
 }
 
-test('two children tap and drag at the same moment, and no touch is lost', async ({page}) => {
+test('two children tap and drag at the same moment, and no touch is lost', async ({
+  page,
+}) => {
   const [mia, sam] = await sitDown(page, SIZES.tablet);
   const liftAll = fingers => Promise.all(fingers.map(finger => finger.lift()));
 
@@ -36,7 +55,10 @@ test('two children tap and drag at the same moment, and no touch is lost', async
   await liftAll([await holdOverSlot(mia), await holdOverSlot(sam)]);
   await expect(placedPieces(page)).toHaveCount(2);
 
-  for (const [dragger, tapper] of [[mia, sam], [sam, mia]]) {
+  for (const [dragger, tapper] of [
+    [mia, sam],
+    [sam, mia],
+  ]) {
     const key = await rightKey(tapper);
     const carrying = await holdOverSlot(dragger);
     await (await rest(key)).lift();
@@ -46,11 +68,18 @@ test('two children tap and drag at the same moment, and no touch is lost', async
   }
 });
 
-test('on a phone the toggle counts the pieces waiting and never switches under a finger', async ({page}) => {
-  const [mia, sam] = await sitDown(page, {...SIZES.small, height: SIZES.small.height - 24});
+test('on a phone the toggle counts the pieces waiting and never switches under a finger', async ({
+  page,
+}) => {
+  const [mia, sam] = await sitDown(page, {
+    ...SIZES.small,
+    height: SIZES.small.height - 24,
+  });
   await earnPieces(sam, 2);
   await sam.getByRole('tab', {name: 'Puzzle, 2 pieces waiting'}).tap();
-  expect((await sam.getByTestId('board').boundingBox()).height).toBeGreaterThanOrEqual(180);
+  expect(
+    (await sam.getByTestId('board').boundingBox()).height,
+  ).toBeGreaterThanOrEqual(180);
   await expect(openQuestion(mia)).toBeVisible();
 
   const carrying = await holdOverSlot(sam);
@@ -58,7 +87,9 @@ test('on a phone the toggle counts the pieces waiting and never switches under a
   await expect(silhouette(sam)).toBeVisible();
   await carrying.lift();
   await expect(openQuestion(sam)).toBeVisible();
-  await expect(sam.getByRole('tab', {name: 'Puzzle, 1 piece waiting'})).toBeVisible();
+  await expect(
+    sam.getByRole('tab', {name: 'Puzzle, 1 piece waiting'}),
+  ).toBeVisible();
 
   // An emptied tray leads back to the questions by itself.
   await showPuzzle(sam);
@@ -66,7 +97,9 @@ test('on a phone the toggle counts the pieces waiting and never switches under a
   await expect(openQuestion(sam)).toBeVisible();
 });
 
-test('each child has their own level, the first wins, and the slower one finishes too', async ({page}) => {
+test('each child has their own level, the first wins, and the slower one finishes too', async ({
+  page,
+}) => {
   const [mia, sam] = await sitDown(page);
   const skillsIn = asked => [...new Set(asked.map(({skill}) => skill))];
   expect(skillsIn(await solvePuzzle(sam))).toEqual(['mul']);
@@ -81,7 +114,9 @@ test('each child has their own level, the first wins, and the slower one finishe
   }
 });
 
-test('leaving asks first, and the game can be finished later or ended now', async ({page}) => {
+test('leaving asks first, and the game can be finished later or ended now', async ({
+  page,
+}) => {
   const [mia, sam] = await sitDown(page);
   await answerRightly(mia);
   await button(sam, 'Leave game').tap();

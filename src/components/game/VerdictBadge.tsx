@@ -49,7 +49,7 @@ export const VerdictBadge = memo(function Badge({
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: -SPACE.lg,
+    top: -SPACE.sm,
     right: -2,
     flexDirection: 'row',
     alignItems: 'center',

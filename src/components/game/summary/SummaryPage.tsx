@@ -103,33 +103,23 @@ export function SummaryPage({
           })}
         </Words>
       )}
-      {results.length > 1 ? (
-        <Columns
-          first={cards}
-          second={
-            <>
-              {figure}
-              {badges}
-              {reviews}
-            </>
-          }
-        />
-      ) : (
-        <Columns
-          first={
-            <>
-              {figure}
-              {cards}
-            </>
-          }
-          second={
-            <>
-              {badges}
-              {reviews}
-            </>
-          }
-        />
-      )}
+      {/* Alone, the sticker leads. In a group it follows the results, in the emptier column. */}
+      <Columns
+        first={
+          <>
+            {results.length === 1 && figure}
+            {cards}
+            {results.length === 2 && figure}
+          </>
+        }
+        second={
+          <>
+            {results.length > 2 && figure}
+            {badges}
+            {reviews}
+          </>
+        }
+      />
     </Page>
   );
 }
