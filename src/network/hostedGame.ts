@@ -3,7 +3,7 @@ import {subjectOf} from '../game/actions';
 import {localMatch, type LocalMatch} from '../game/match';
 import {findPlayer} from '../game/selectors';
 import type {Member} from './guestList';
-import type {HostMessage, NumberedMove} from './messages';
+import type {NumberedMove} from './messages';
 
 /** The game that counts, and how far each guest's moves have been taken. */
 export class HostedGame {

@@ -8,6 +8,7 @@ import {useProfilesByName} from '../../hooks/useProfilesByName';
 import {EmptyState} from '../common/EmptyState';
 import {Notice} from '../common/Notice';
 import {Pill} from '../common/Pill';
+import type {Icon} from '../common/tones';
 import {Words} from '../common/Words';
 import {useScreens} from '../layout/navigation';
 import {Page} from '../layout/Page';
@@ -16,13 +17,17 @@ import {ProfileGrid} from '../profile/ProfileGrid';
 interface PlayerChoiceProps {
   /** How many it takes to play. */
   least: 1 | 2;
-  renderAction(profileIds: string[]): ReactNode;
+  action: {icon: Icon; label: string};
+  onChosen(profileIds: string[]): void;
+  otherAction?: ReactNode;
 }
 
 /** Who plays on this device. A third player is refused. */
 export function PlayerChoice({
   least,
-  renderAction,
+  action,
+  onChosen,
+  otherAction,
 }: PlayerChoiceProps): ReactElement {
   const {t} = useTranslation();
   const screens = useScreens();
@@ -68,7 +73,14 @@ export function PlayerChoice({
               message={t('together.players.tooMany')}
             />
           )}
-          {renderAction(chosen)}
+          <Pill
+            big
+            tone="sun"
+            {...action}
+            disabled={chosen.length < least}
+            onPress={() => onChosen(chosen)}
+          />
+          {otherAction}
         </>
       }>
       {profiles.length === 0 ? (

@@ -14,16 +14,8 @@ export function SplitPlayersScreen(): ReactElement {
   return (
     <PlayerChoice
       least={PLAYERS_PER_DEVICE}
-      renderAction={profileIds => (
-        <Pill
-          big
-          tone="sun"
-          icon={Shapes}
-          label={t('together.players.choosePuzzle')}
-          disabled={profileIds.length < PLAYERS_PER_DEVICE}
-          onPress={() => screens.navigate('Picker', {profileIds})}
-        />
-      )}
+      action={{icon: Shapes, label: t('together.players.choosePuzzle')}}
+      onChosen={profileIds => screens.navigate('Picker', {profileIds})}
     />
   );
 }
@@ -35,47 +27,31 @@ export function HostPlayersScreen(): ReactElement {
   return (
     <PlayerChoice
       least={1}
-      renderAction={profileIds => (
-        <>
-          <Pill
-            big
-            tone="sun"
-            icon={DoorOpen}
-            label={t('together.players.openRoom')}
-            disabled={profileIds.length === 0}
-            onPress={() => host(profileIds)}
-          />
-          <Pill
-            icon={Eye}
-            label={t('together.players.onlyWatch')}
-            onPress={() => host([])}
-          />
-        </>
-      )}
+      action={{icon: DoorOpen, label: t('together.players.openRoom')}}
+      onChosen={host}
+      otherAction={
+        <Pill
+          icon={Eye}
+          label={t('together.players.onlyWatch')}
+          onPress={() => host([])}
+        />
+      }
     />
   );
 }
 
 export function GuestPlayersScreen({
-  route,
+  route: {params},
 }: ScreenProps<'GuestPlayers'>): ReactElement {
   const {t} = useTranslation();
   const screens = useScreens();
   return (
     <PlayerChoice
       least={1}
-      renderAction={profileIds => (
-        <Pill
-          big
-          tone="sun"
-          icon={DoorOpen}
-          label={t('together.players.join')}
-          disabled={profileIds.length === 0}
-          onPress={() =>
-            screens.navigate('Guest', {...route.params, profileIds})
-          }
-        />
-      )}
+      action={{icon: DoorOpen, label: t('together.players.join')}}
+      onChosen={profileIds =>
+        screens.navigate('Guest', {...params, profileIds})
+      }
     />
   );
 }
