@@ -1,13 +1,23 @@
 import 'intl-pluralrules';
-import {createInstance, type i18n} from 'i18next';
+import {createInstance, type i18n, type ResourceLanguage} from 'i18next';
 import {LANGUAGES, type Language, type Preferences} from '../types/preferences';
+import {de} from './locales/de';
 import {en} from './locales/en';
+import {es} from './locales/es';
+import {fr} from './locales/fr';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: {translation: typeof en};
   }
 }
+
+const RESOURCES: Record<Language, ResourceLanguage> = {
+  en: {translation: en},
+  es: {translation: es},
+  de: {translation: de},
+  fr: {translation: fr},
+};
 
 export function chooseLanguage(
   preference: Preferences['language'],
@@ -27,7 +37,7 @@ export function createTranslator(language: Language): i18n {
   void translator.init({
     lng: language,
     fallbackLng: 'en',
-    resources: {en: {translation: en}},
+    resources: RESOURCES,
     initAsync: false,
     // React never reads text as markup, so a name such as O'Neil stays as typed.
     interpolation: {escapeValue: false},

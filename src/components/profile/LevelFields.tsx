@@ -51,7 +51,7 @@ export function LevelFields({level, onChange}: LevelFieldsProps): ReactElement {
         {GRADES.map(grade => (
           <Chip
             key={grade}
-            label={t('profile.level.grade', {grade})}
+            label={t(`profile.level.grades.${grade}`)}
             chosen={grade === chosenGrade}
             onPress={() => onChange(GRADE_PRESETS[grade])}
             style={styles.grade}

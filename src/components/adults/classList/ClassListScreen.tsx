@@ -66,7 +66,7 @@ export function ClassListScreen(): ReactElement {
         {GRADES.map(each => (
           <Chip
             key={each}
-            label={t('profile.level.grade', {grade: each})}
+            label={t(`profile.level.grades.${each}`)}
             chosen={each === grade}
             onPress={() => setGrade(each)}
             style={styles.grade}

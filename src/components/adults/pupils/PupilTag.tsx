@@ -25,7 +25,7 @@ export function PupilTag({profile}: PupilTagProps): ReactElement {
       <TileTag
         text={
           grade
-            ? t('profile.level.grade', {grade})
+            ? t(`profile.level.grades.${grade}`)
             : `${signs} ${profile.rangeMin}–${profile.rangeMax}`
         }
       />
