@@ -106,7 +106,7 @@ test('check 12: with the bridge down, the result is reported at the next launch'
 
   await button(page, 'Done').tap();
   await openResults(page);
-  await expect(shown(page, /^1 result has yet to reach/)).toBeVisible();
+  await expect(shown(page, /^1 result hasn’t reached/)).toBeVisible();
   expect(await reports(page)).toEqual([]);
 
   // The bridge comes back only once this run of the app is over.
@@ -222,7 +222,9 @@ test('an activity that the bridge cannot fetch yet opens by itself later', async
 test('a mistyped code is caught and can be corrected', async ({page}) => {
   await launch(page);
   await enterCode(page, '8JMP-76W9');
-  await expect(page.getByRole('alert')).toHaveText(/^That code doesn’t fit/);
+  await expect(page.getByRole('alert')).toHaveText(
+    /^That code isn’t quite right/,
+  );
   await expect(page.getByRole('textbox')).toHaveValue('8JMP-76W9');
   await page.getByRole('textbox').fill('J8MP-76W9');
   await page.keyboard.press('Enter');

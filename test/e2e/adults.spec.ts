@@ -59,10 +59,10 @@ test('28 pupils are pasted and given a level and a PIN in ten taps', async ({
   await classListField(page).tap();
   await page.keyboard.press('ControlOrMeta+V');
   await expect(
-    page.getByRole('group', {name: '28 new pupils'}).getByRole('button'),
+    page.getByRole('group', {name: '28 new students'}).getByRole('button'),
   ).toHaveText(CLASS);
   await choice(page, 'Grade 3').tap();
-  await button(page, 'Add 28 pupils').tap();
+  await button(page, 'Add 28 students').tap();
   expect(await taps()).toBe(6);
   await typePin(page);
   await expect(shown(page, /^The PIN is set/)).toBeVisible();
@@ -90,7 +90,7 @@ test('the preview asks about "Lee, Sam" and tells namesakes apart', async ({
   await expect(shown(page, 'Is “Lee, Sam” one child?')).toBeVisible();
   await expect(button(page, /^Add \d/)).toHaveCount(0);
   await choice(page, '2 children').tap();
-  await expect(button(page, 'Add 8 pupils')).toBeVisible();
+  await expect(button(page, 'Add 8 students')).toBeVisible();
 
   await choice(page, 'One child: Sam').tap();
   await button(page, 'Use last-name initials').tap();
@@ -98,21 +98,21 @@ test('the preview asks about "Lee, Sam" and tells namesakes apart', async ({
   const name = page.getByRole('textbox', {name: 'Name', exact: true});
   await name.fill('maya');
   await expect(page.getByRole('alert')).toHaveText(
-    /^Another pupil has this name/,
+    /^Another student has this name/,
   );
   await name.fill('Leo');
   await button(page, 'Use this name').tap();
   await button(page, 'Maya').tap();
   await button(page, 'Leave out').tap();
-  await button(page, 'Add 3 pupils').tap();
+  await button(page, 'Add 3 students').tap();
   await expect(page.getByRole('alert')).toHaveText(/^Pick a level/);
   await choice(page, 'Grade 2').tap();
-  await button(page, 'Add 3 pupils').tap();
+  await button(page, 'Add 3 students').tap();
   await button(page, 'Not now').tap();
 
   await button(page, 'Add a class').tap();
   await classListField(page).fill('Sam Brown\nSam Lee\nLeo\nMaya');
-  await expect(page.getByRole('group', {name: '1 new pupil'})).toBeVisible();
+  await expect(page.getByRole('group', {name: '1 new student'})).toBeVisible();
   await button(page, 'Back').tap();
   await button(page, 'Leave').tap();
   await button(page, 'Back').tap();
@@ -136,13 +136,13 @@ test('a team, and then its level, are set for many pupils at once', async ({
   await button(page, 'New team').tap();
   await page.getByRole('textbox').fill('Owls');
   await button(page.getByRole('dialog'), /^Save/).tap();
-  await button(page, 'Save for 2 pupils').tap();
-  await expect(shown(page, 'The team is set for 2 pupils.')).toBeVisible();
+  await button(page, 'Save for 2 students').tap();
+  await expect(shown(page, 'The team is set for 2 students.')).toBeVisible();
 
   await choice(page, 'Owls').tap();
   await button(page, 'Set level').tap();
   await choice(page, 'Grade 4').tap();
-  await button(page, 'Save for 2 pupils').tap();
+  await button(page, 'Save for 2 students').tap();
   await expect(choice(page, /^(Ava|Ben|Cleo)/)).toHaveText([
     'AvaGrade 4Owls',
     'BenGrade 1',
@@ -175,7 +175,7 @@ test('the week shows who practiced, by name, and the facts they missed', async (
     /^Ava2 questions.*50%/,
     /^Zoë3 questions.*100%/,
   ]);
-  await expect(button(page, /Missed once · 1 pupil$/)).toContainText(
+  await expect(button(page, /Missed once · 1 student$/)).toContainText(
     `= ${answer}`,
   );
 

@@ -40,7 +40,7 @@ test('check 6: split screen refuses a third player', async ({context}) => {
   ).toBeInViewport();
   await expect(choice(page, 'Leo')).not.toBeChecked();
 
-  await button(page, 'Choose a puzzle').tap();
+  await button(page, 'Pick a puzzle').tap();
   await startFigure(page);
   await expect(openQuestion(page)).toHaveCount(2);
   await expect(panelOf(page, 'Leo')).toHaveCount(0);

@@ -23,7 +23,7 @@ export async function addClass(
   await button(scope, 'Add a class').tap();
   await classListField(scope).fill(names.join('\n'));
   await choice(scope, 'Grade 1').tap();
-  await button(scope, /^Add \d+ pupil/).tap();
+  await button(scope, /^Add \d+ student/).tap();
   if (pin) {
     await typePin(scope, pin);
     await button(scope, 'Done').tap();

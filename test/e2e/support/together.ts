@@ -44,7 +44,7 @@ export async function startSplit(scope: Scope, names: string[]): Promise<void> {
   await button(scope, 'Play together').tap();
   await button(scope, 'Split screen').tap();
   await choosePlayers(scope, names);
-  await button(scope, 'Choose a puzzle').tap();
+  await button(scope, 'Pick a puzzle').tap();
 }
 
 /** From Home to the Lobby. With no names, the host only watches. */

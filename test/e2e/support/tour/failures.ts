@@ -35,7 +35,7 @@ export async function failures(guide: Guide): Promise<void> {
   await tap(page, 'Leo');
   await guide.stop('profile unread', button(page, 'Try again'));
   await tap(page, 'Stickers');
-  await guide.stop('album unread', shown(page, /^The stickers could not/));
+  await guide.stop('album unread', shown(page, /^The stickers couldn’t/));
 
   await tap(page, 'Back', 'Back');
   await page.evaluate(() => {

@@ -75,7 +75,7 @@ export async function split(guide: Guide): Promise<void> {
   await choosePlayers(page, ['Maya', LONG_NAME]);
   await choice(page, 'Leo').tap();
   await guide.stop('third refused', shown(page, /^Only 2 players/));
-  await tap(page, 'Choose a puzzle');
+  await tap(page, 'Pick a puzzle');
   await startFigure(page);
   await guide.stop('questions', openQuestion(page));
   const [near, far] = ['Maya', LONG_NAME].map(name => panelOf(page, name));
