@@ -3,10 +3,15 @@ import {useShallow} from 'zustand/react/shallow';
 import {useStored} from './useAppStore';
 import {useStoreRead} from './useStoreRead';
 
-/** The ids of the figures that every one of these players has solved, oldest first. */
-export function useSolvedFigures(profileIds: readonly string[]): string[] {
+/**
+ * The ids of the figures that every one of these players has solved, oldest
+ * first. Undefined while the players are being read.
+ */
+export function useSolvedFigures(
+  profileIds: readonly string[],
+): string[] | undefined {
   const [one, other] = profileIds;
-  useStoreRead(
+  const {status} = useStoreRead(
     useCallback(
       store =>
         Promise.all(
@@ -17,6 +22,9 @@ export function useSolvedFigures(profileIds: readonly string[]): string[] {
   );
   return useStored(
     useShallow(({players}) => {
+      if (status === 'loading' && profileIds.some(id => !players[id])) {
+        return undefined;
+      }
       const [first = [], ...rest] = profileIds.map(
         id => players[id]?.summary.learning.solvedFigures ?? [],
       );

@@ -9,7 +9,7 @@ import {
   HAIRSTYLES,
   SKIN_TONES,
 } from '../../config/avatars';
-import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {useMeasuredWidth} from '../../hooks/useMeasuredWidth';
 import type {Avatar} from '../../types/profile';
 import {Chip} from '../common/Chip';
 import {Portrait} from './Portrait';
@@ -70,10 +70,8 @@ export function AvatarOptions({
   onChange,
 }: AvatarOptionsProps): ReactElement {
   const {t} = useTranslation();
-  const [size, measure] = useMeasuredSize();
-  const width = Math.floor(
-    ((size?.width ?? SMALL_PHONE_CARD) + GAP) / COLUMNS - GAP,
-  );
+  const [rowWidth, measure] = useMeasuredWidth(SMALL_PHONE_CARD);
+  const width = Math.floor((rowWidth + GAP) / COLUMNS - GAP);
   return (
     <View
       role="radiogroup"

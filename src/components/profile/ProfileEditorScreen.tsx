@@ -2,7 +2,13 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import Check from 'lucide-react-native/icons/check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
-import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {starterProfile, type ProfileForm} from '../../config/profiles';
 import {useAdultGate, useAdultLock} from '../../hooks/useAdultGate';
@@ -44,6 +50,8 @@ export function ProfileEditorScreen({
   // Fields once open stay open, so the gate's time limit never hides an edit.
   const [locked, setLocked] = useState(useAdultLock());
   const [stage, setStage] = useState<'editing' | 'refused' | 'done'>('editing');
+  // The name and avatar do not wait for the long form below them to be drawn.
+  const whole = useDeferredValue(true, false);
   const change = useCallback(
     (more: Partial<ProfileForm>) =>
       setChanges(before => ({...before, ...more})),
@@ -89,7 +97,7 @@ export function ProfileEditorScreen({
         />
         <AvatarBuilder avatar={form.avatar} onChange={change} />
       </Card>
-      <SceneChooser scene={form.scene} onChange={change} />
+      {whole && <SceneChooser scene={form.scene} onChange={change} />}
     </>
   );
   const adultsPart = locked ? (
@@ -132,12 +140,14 @@ export function ProfileEditorScreen({
         <Columns
           first={childsPart}
           second={
-            <>
-              {adultsPart}
-              {route.params && (
-                <DeleteProfile name={opened.name} onConfirm={remove} />
-              )}
-            </>
+            whole && (
+              <>
+                {adultsPart}
+                {route.params && (
+                  <DeleteProfile name={opened.name} onConfirm={remove} />
+                )}
+              </>
+            )
           }
         />
       </FaultsContext>

@@ -1,5 +1,6 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useMeasuredWidth} from '../../hooks/useMeasuredWidth';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useSteadyCallback} from '../../hooks/useSteadyCallback';
 import type {Profile} from '../../types/profile';
@@ -27,7 +28,7 @@ export function ProfileGrid({
 }: ProfileGridProps): ReactElement {
   const screen = useScreenSize();
   // Right for a full page, which spares Home a second layout.
-  const [width, setWidth] = useState(
+  const [width, measure] = useMeasuredWidth(
     Math.min(screen.width, PAGE_MAX_WIDTH) - 2 * PAGE_GUTTER,
   );
   const press = useSteadyCallback(onPress);
@@ -39,9 +40,7 @@ export function ProfileGrid({
   return (
     <View
       style={[styles.grid, profiles.length < columns && styles.centered]}
-      onLayout={({nativeEvent: {layout}}) =>
-        layout.width > 0 && setWidth(layout.width)
-      }>
+      onLayout={measure}>
       {profiles.map(profile => (
         <ProfileTile
           key={profile.id}

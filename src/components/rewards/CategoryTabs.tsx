@@ -1,4 +1,4 @@
-import {useRef, type ReactElement} from 'react';
+import {memo, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {
@@ -23,7 +23,7 @@ interface CategoryTabsProps {
   onOpen(category: CategoryId): void;
 }
 
-export function CategoryTabs({
+export const CategoryTabs = memo(function Tabs({
   open,
   solvedIds,
   beside,
@@ -91,7 +91,7 @@ export function CategoryTabs({
       })}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabs: {flexGrow: 0, flexShrink: 0},

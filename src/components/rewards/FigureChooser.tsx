@@ -1,8 +1,10 @@
 import Dices from 'lucide-react-native/icons/dices';
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {TANGRAMS} from '../../config/catalogue';
 import {useSolvedFigures} from '../../hooks/useSolvedFigures';
+import {useSteadyCallback} from '../../hooks/useSteadyCallback';
 import type {Tangram} from '../../types/tangram';
 import {oneOf} from '../../utils/random';
 import {Pill} from '../common/Pill';
@@ -22,25 +24,30 @@ export function FigureChooser({
 }: FigureChooserProps): ReactElement {
   const {t} = useTranslation();
   const solved = useSolvedFigures(profileIds);
-  const solvedIds = new Set(solved);
+  const solvedIds = useMemo(() => new Set(solved), [solved]);
+  const choose = useSteadyCallback(onChoose);
   const surprise = (): void => {
     const unsolved = TANGRAMS.filter(({id}) => !solvedIds.has(id));
     onChoose(oneOf(unsolved.length > 0 ? unsolved : TANGRAMS, Math.random));
   };
   return (
     <>
-      <FigurePages
-        solvedIds={solvedIds}
-        startAt={solved.at(-1)}
-        renderFigure={(tangram, width) => (
-          <PickerTile
-            tangram={tangram}
-            solved={solvedIds.has(tangram.id)}
-            width={width}
-            onPress={() => onChoose(tangram)}
+      <View style={styles.fill}>
+        {solved && (
+          <FigurePages
+            solvedIds={solvedIds}
+            startAt={solved.at(-1)}
+            renderFigure={(tangram, width) => (
+              <PickerTile
+                tangram={tangram}
+                solved={solvedIds.has(tangram.id)}
+                width={width}
+                onChoose={choose}
+              />
+            )}
           />
         )}
-      />
+      </View>
       <PageFooter>
         <Pill
           big
@@ -53,3 +60,5 @@ export function FigureChooser({
     </>
   );
 }
+
+const styles = StyleSheet.create({fill: {flex: 1}});

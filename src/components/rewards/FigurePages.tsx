@@ -6,7 +6,7 @@ import {
   type CategoryId,
 } from '../../config/catalogue';
 import {SPACE} from '../../config/tokens';
-import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {useMeasuredWidth} from '../../hooks/useMeasuredWidth';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import type {Tangram} from '../../types/tangram';
 import {fitTiles, TILE_GAP} from '../layout/fitTiles';
@@ -27,7 +27,7 @@ export function FigurePages({
   renderFigure,
 }: FigurePagesProps): ReactElement {
   const {tablet} = useScreenSize();
-  const [size, measure] = useMeasuredSize();
+  const [width, measure] = useMeasuredWidth();
   const [picked, pick] = useState<CategoryId>();
   const open =
     picked ??
@@ -36,7 +36,7 @@ export function FigurePages({
     ) ??
     CATEGORY_IDS[0];
   const tiles =
-    size && fitTiles(size.width - 2 * PAGE_GUTTER, tablet ? 132 : 96);
+    width > 0 && fitTiles(width - 2 * PAGE_GUTTER, tablet ? 132 : 96);
   return (
     <View style={[styles.fill, tablet && styles.row]}>
       <CategoryTabs

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, RADIUS, SPACE} from '../../config/tokens';
@@ -14,14 +14,14 @@ interface PickerTileProps {
   tangram: Tangram;
   solved: boolean;
   width: number;
-  onPress(): void;
+  onChoose(tangram: Tangram): void;
 }
 
-export function PickerTile({
+export const PickerTile = memo(function Tile({
   tangram,
   solved,
   width,
-  onPress,
+  onChoose,
 }: PickerTileProps): ReactElement {
   const {t} = useTranslation();
   const figure = useFigureName()(tangram);
@@ -31,7 +31,10 @@ export function PickerTile({
     {figure, mark: t(`rewards.picker.marks.${mark}`)},
   );
   return (
-    <Springy label={label} onPress={onPress} style={[styles.tile, {width}]}>
+    <Springy
+      label={label}
+      onPress={() => onChoose(tangram)}
+      style={[styles.tile, {width}]}>
       <FigureArt
         placements={tangram.targets}
         look={solved ? 'colour' : 'silhouette'}
@@ -52,7 +55,7 @@ export function PickerTile({
       )}
     </Springy>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

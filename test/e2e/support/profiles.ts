@@ -91,6 +91,9 @@ export async function chooseInEditor(
   for (const name of taps.filter(Boolean)) {
     await choice(scope, String(name)).tap();
   }
+  if (team) {
+    await button(scope, 'New team').waitFor();
+  }
   if (team && (await choice(scope, team).count()) > 0) {
     await choice(scope, team).tap();
   } else if (team) {
