@@ -29,7 +29,7 @@ if (files.length !== 1) {
   stop('Usage: npm run -s tangrams:solve -- FILE');
 }
 
-readFigures(files[0]).forEach((figure, index) => {
+const lines = readFigures(files[0]).flatMap((figure, index) => {
   const name = v.is(v.pick(TangramSchema, ['id']), figure)
     ? figure.id
     : `figure ${index + 1}`;
@@ -37,8 +37,11 @@ readFigures(files[0]).forEach((figure, index) => {
   if (faults.length > 0) {
     faults.forEach(fault => console.error(`${name}: ${fault}`));
     process.exitCode = 1;
-  } else {
-    const {targets} = v.parse(TangramSchema, figure);
-    console.log(`${name}\t${1 + findOtherArrangements(targets).length}`);
+    return [];
   }
+  const {targets} = v.parse(TangramSchema, figure);
+  return [`${name}\t${1 + findOtherArrangements(targets).length}`];
 });
+if (lines.length > 0) {
+  console.log(lines.join('\n'));
+}

@@ -7,11 +7,21 @@ import {
   isSameSlot,
   mirrored,
 } from '../../src/tangram';
-import {button, expect, launch, shown, SIZES, test} from './support/device';
+import {
+  button,
+  choice,
+  expect,
+  launch,
+  shown,
+  SIZES,
+  test,
+} from './support/device';
 import {earnPieces, readQuestion, startSolo} from './support/play';
 import {createProfile} from './support/profiles';
 import {
   carryPiece,
+  heldPieces,
+  holdOverSlot,
   loosePieces,
   placedPieces,
   placePiece,
@@ -21,6 +31,7 @@ import {
   readPlaced,
   trayPieces,
 } from './support/puzzle';
+import {addDevice, hostRoom, joinRoom} from './support/together';
 import {drag, middleOf, touch} from './support/touch';
 
 async function startPuzzle(
@@ -218,6 +229,29 @@ test('three failed drops offer a hint: this piece, it goes here, turned like thi
   await dropAt(loosePieces(page, 'parallelogram'), board, tail);
   await expect(placedPieces(page, 'parallelogram')).toHaveCount(1);
   await expect(shown(page, 'Turned like this!')).toBeHidden();
+});
+
+test('a spare flies from under the finger when a teammate places that piece, and play goes on', async ({
+  context,
+}) => {
+  const choices = {help: 'turned', mcOnly: true, team: 'Owls'};
+  const sam = await addDevice(context, ['Sam'], choices);
+  const mia = await addDevice(context, ['Mia'], choices);
+  await hostRoom(sam, ['Sam']);
+  await joinRoom(mia, ['Mia']);
+  await choice(sam, 'Team co-op').tap();
+  await button(sam, 'Start').tap();
+  await Promise.all([earnPieces(sam), earnPieces(mia)]);
+
+  const finger = await holdOverSlot(mia, {kind: 'square'});
+  await placePiece(sam, {kind: 'square'});
+  await expect(heldPieces(mia, 'square')).toHaveCount(0);
+  await expect(drawing(mia, 'square').first()).toHaveCSS('opacity', '0');
+  await finger.lift();
+
+  await placePiece(mia);
+  await expect(placedPieces(mia)).toHaveCount(2);
+  await expect(placedPieces(sam)).toHaveCount(2);
 });
 
 test.describe('with full motion', () => {

@@ -67,7 +67,11 @@ export function Marks({table, layout, grip}: MarksProps): ReactElement {
         {hinted && (
           <Pulse
             key={hinted.id}
-            style={[frameOf(touchAreaOf(hinted, layout)), styles.ring]}
+            style={[
+              frameOf(touchAreaOf(hinted, layout)),
+              styles.ring,
+              hinted.centre && styles.round,
+            ]}
           />
         )}
         {selected && (
@@ -88,6 +92,7 @@ export function Marks({table, layout, grip}: MarksProps): ReactElement {
 
 const styles = StyleSheet.create({
   ring: {borderRadius: RADIUS.md, borderWidth: 4, borderColor: COLORS.sun},
+  round: {borderRadius: RADIUS.pill},
   bullseye: {
     padding: 3,
     borderRadius: RADIUS.pill,

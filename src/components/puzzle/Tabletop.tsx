@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
@@ -37,7 +37,7 @@ interface TabletopProps {
 }
 
 /** The puzzle, laid out in a box of known size. */
-export function Tabletop({
+export const Tabletop = memo(function LaidOut({
   box,
   tangram,
   live,
@@ -117,6 +117,6 @@ export function Tabletop({
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({overlay: {pointerEvents: 'none'}});

@@ -37,10 +37,12 @@ export function useTable({
   onLooseChange,
 }: TableProps): LiveTable {
   const open = useMemo(() => openSlots(tangram, placed), [tangram, placed]);
+  const game = useMemo(
+    () => ({tangram, placed, held, help}),
+    [tangram, placed, held, help],
+  );
   const [store] = useState(() =>
-    createStore(() =>
-      startingTable({tangram, placed, held, help}, initialLoose),
-    ),
+    createStore(() => startingTable(game, initialLoose)),
   );
   const table = useStore(store);
 
@@ -63,11 +65,11 @@ export function useTable({
     }
   });
 
-  // Also after each move, which undoes a snap that the game did not take.
+  // This also runs after each move, which undoes a snap that the game did not take.
   useLayoutEffect(
-    () => play(current => tableInStep(current, {tangram, placed, held, help})),
-    [play, tangram, placed, held, help, table.tiles],
+    () => play(current => tableInStep(current, game)),
+    [play, game, table.tiles],
   );
 
-  return {table, open, play};
+  return useMemo(() => ({table, open, play}), [table, open, play]);
 }
