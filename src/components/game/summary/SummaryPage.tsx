@@ -12,7 +12,7 @@ import {EarnedBadges} from '../../progress/EarnedBadges';
 import {GoalMeter} from '../../progress/GoalMeter';
 import {AnswerReview} from './AnswerReview';
 import {headlineOf} from './headline';
-import {hasWon, type Outcome} from './outcome';
+import {hasWon, type Outcome, type PlayerResult} from './outcome';
 import {ResultCard} from './ResultCard';
 import {StickerPrize, UnsolvedFigure} from './StickerPrize';
 
@@ -59,18 +59,22 @@ export function SummaryPage({
       {stickers.length === 0 && <UnsolvedFigure tangram={tangram} />}
     </>
   );
-  const cards = results.map(({participant, who}) => (
-    <ResultCard
-      key={participant.profileId}
-      participant={participant}
-      who={who}
-      team={teams.find(({id}) => id === participant.teamId)}
-      won={hasWon(game, participant)}>
-      {!past && ownIds.includes(participant.profileId) && (
-        <GoalMeter profileId={participant.profileId} />
-      )}
-    </ResultCard>
-  ));
+  const isOwn = ({participant}: PlayerResult) =>
+    ownIds.includes(participant.profileId);
+  const cardOf = (result: PlayerResult) => {
+    const {profileId, teamId} = result.participant;
+    return (
+      <ResultCard
+        key={profileId}
+        {...result}
+        team={teams.find(({id}) => id === teamId)}
+        won={hasWon(game, result.participant)}>
+        {!past && isOwn(result) && <GoalMeter profileId={profileId} />}
+      </ResultCard>
+    );
+  };
+  const ownCards = results.filter(isOwn).map(cardOf);
+  const otherCards = results.filter(result => !isOwn(result)).map(cardOf);
   const badges = ownIds.map(id => (
     <EarnedBadges key={id} profileId={id} gameId={game.id} />
   ));
@@ -103,19 +107,24 @@ export function SummaryPage({
           })}
         </Words>
       )}
-      {/* Alone, the sticker leads. In a group it follows the results, in the emptier column. */}
       <Columns
         first={
-          <>
-            {results.length === 1 && figure}
-            {cards}
-            {results.length === 2 && figure}
-          </>
+          results.length > 1 ? (
+            <>
+              {ownCards}
+              {figure}
+            </>
+          ) : (
+            <>
+              {figure}
+              {ownCards}
+            </>
+          )
         }
         second={
           <>
-            {results.length > 2 && figure}
             {badges}
+            {otherCards}
             {reviews}
           </>
         }
