@@ -24,8 +24,8 @@ export type ClassList =
 /** Surname, second surname, first name and middle name. More make a list. */
 const MOST_NAME_PARTS = 4;
 
-/** In rows or columns. Titles and numbered blanks may outnumber the pupils this far. */
-const LONGEST_SIDE = CLASS_LIST_LIMITS.pupils * 5;
+/** Fifty columns for each pupil. A larger table is refused unread. */
+const MOST_CELLS = CLASS_LIST_LIMITS.pupils * 50;
 
 /** What is left of an accent after a file was opened in the wrong encoding. */
 const GARBLED = /\uFFFD|Ã[\u00A0-\u00BF]/;
@@ -94,10 +94,7 @@ export function readClassList(pasted: string, reading?: Reading): ClassList {
     return {status: 'refused', reason: 'garbled'};
   }
   const rows = rowsIn(pasted);
-  if (
-    rows.length > LONGEST_SIDE ||
-    rows.some(row => row.length > LONGEST_SIDE)
-  ) {
+  if (rows.some(row => row.length * rows.length > MOST_CELLS)) {
     return {status: 'refused', reason: 'tooMany'};
   }
   const header = findHeader(rows) ?? [];
