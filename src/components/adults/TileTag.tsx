@@ -22,6 +22,8 @@ export function TileTag({
         variant="caption"
         color={COLORS.ink}
         numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
         style={styles.text}>
         {text}
       </Words>

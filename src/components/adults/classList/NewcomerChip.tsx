@@ -51,6 +51,7 @@ export function NewcomerChip({
 
 const styles = StyleSheet.create({
   chip: {
+    flexGrow: 1,
     minWidth: '22%',
     maxWidth: '100%',
     justifyContent: 'center',

@@ -93,7 +93,8 @@ function Week({summaries}: WeekProps): ReactElement {
             profile={week.profile}
             detail={[
               t('adults.week.answered', {count: week.answered}),
-              t('adults.week.days', {count: week.days}),
+              // Kept whole when large text wraps the line.
+              t('adults.week.days', {count: week.days}).replace(' ', '\u00A0'),
             ].join(' · ')}
             figure={t('adults.week.right', {percent: accuracy(week)})}
           />

@@ -9,6 +9,7 @@ import {isLegalLevel, type Level, type Profile} from '../../../types/profile';
 import {Card} from '../../common/Card';
 import {FaultsContext, useFaultFinder} from '../../common/faults';
 import {Pill} from '../../common/Pill';
+import {Columns} from '../../layout/Columns';
 import {useScreens, type ScreenProps} from '../../layout/navigation';
 import {Page} from '../../layout/Page';
 import {LevelFields} from '../../profile/LevelFields';
@@ -44,7 +45,6 @@ function GroupForm({
   };
   return (
     <Page
-      narrow
       title={t(
         changed === 'level'
           ? 'adults.pupils.setLevel'
@@ -61,13 +61,17 @@ function GroupForm({
         />
       }>
       <FaultsContext value={faults}>
-        <Card paper>
-          {children}
-          <NameList
-            title={t('adults.pupils.chosen', {count})}
-            profiles={pupils}
-          />
-        </Card>
+        <Columns
+          first={<Card paper>{children}</Card>}
+          second={
+            <Card paper>
+              <NameList
+                title={t('adults.pupils.chosen', {count})}
+                profiles={pupils}
+              />
+            </Card>
+          }
+        />
       </FaultsContext>
     </Page>
   );
