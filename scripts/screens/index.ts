@@ -1,6 +1,7 @@
 import {chromium} from '@playwright/test';
 import {existsSync, readdirSync, rmSync} from 'node:fs';
 import {launchOptions} from '../../test/e2e/support/chromium';
+import {inLanes} from '../../test/e2e/support/inLanes';
 import {captureLeg, folderOf, SITE} from './capture';
 import {readOptions, USAGE, type Options} from './options';
 import {writeSheets} from './sheets';
@@ -19,17 +20,12 @@ async function run(options: Options): Promise<void> {
   });
 
   const browser = await chromium.launch(launchOptions);
-  const waiting = legs.values();
-  await Promise.all(
-    Array.from({length: LEGS_AT_ONCE}, async () => {
-      for (const leg of waiting) {
-        for (const fault of await captureLeg(browser, leg, options)) {
-          console.error(`${leg}: ${fault}`);
-          process.exitCode = 1;
-        }
-      }
-    }),
-  );
+  await inLanes(LEGS_AT_ONCE, legs, async leg => {
+    for (const fault of await captureLeg(browser, leg, options)) {
+      console.error(`${leg}: ${fault}`);
+      process.exitCode = 1;
+    }
+  });
   await browser.close();
 
   for (const folder of folders.filter(existsSync)) {

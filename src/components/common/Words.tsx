@@ -3,7 +3,7 @@ import {StyleSheet, Text, type TextProps} from 'react-native';
 import {MAX_TEXT_SCALE, TYPE} from '../../config/tokens';
 import {useSurfaceColors} from './surface';
 
-interface WordsProps extends TextProps {
+export interface WordsProps extends TextProps {
   variant?: keyof typeof TYPE;
   /** Second-rank text. */
   soft?: boolean;

@@ -26,9 +26,11 @@ function Way({label, icon: Glyph, tone, onPress}: WayProps): ReactElement {
   return (
     <Springy label={label} onPress={onPress} style={[styles.way, face]}>
       <Glyph size={26} color={ink} strokeWidth={2.5} />
-      <Words variant="strong" color={ink} centered style={styles.label}>
-        {label}
-      </Words>
+      <View style={styles.caption}>
+        <Words variant="strong" color={ink} centered style={styles.label}>
+          {label}
+        </Words>
+      </View>
     </Springy>
   );
 }
@@ -99,11 +101,13 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: 72,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
-    paddingVertical: SPACE.xs,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
     paddingHorizontal: 2,
     borderRadius: 20,
   },
+  // The icons stay in a line when only some of the labels wrap.
+  caption: {flexGrow: 1, maxWidth: '100%', justifyContent: 'center'},
   label: {fontSize: 14},
 });

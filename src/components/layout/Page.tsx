@@ -74,6 +74,8 @@ export function Page({
         ) : (
           <ScrollView
             ref={scrollRef}
+            // So that a keyboard can scroll a page with nothing to press.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content]}>
             {children}

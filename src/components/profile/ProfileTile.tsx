@@ -3,9 +3,9 @@ import {StyleSheet} from 'react-native';
 import {RADIUS, SPACE} from '../../config/tokens';
 import type {Profile} from '../../types/profile';
 import {ChosenMark} from '../common/ChosenMark';
+import {SnugWords} from '../common/SnugWords';
 import {Springy} from '../common/Springy';
 import {useTone} from '../common/tones';
-import {Words} from '../common/Words';
 import {Portrait} from './Portrait';
 
 interface ProfileTileProps {
@@ -35,14 +35,14 @@ export const ProfileTile = memo(function Tile({
         avatar={profile.avatar}
         size={Math.min(128, Math.round(width * 0.6))}
       />
-      <Words
+      <SnugWords
+        room={width - SPACE.md}
         variant={width > 130 ? 'heading' : 'strong'}
         color={ink}
         centered
-        numberOfLines={2}
         style={styles.name}>
         {profile.name}
-      </Words>
+      </SnugWords>
       {renderDetail?.(profile)}
       {chosen && <ChosenMark />}
     </Springy>
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.lg,
   },
-  name: {maxWidth: '100%', marginTop: 2},
+  name: {marginTop: 2},
 });

@@ -87,7 +87,9 @@ export function AlbumScreen({route}: ScreenProps<'Stickers'>): ReactElement {
       {player.status === 'ready' ? (
         <Album profileId={profileId} stickers={player.value?.stickers ?? []} />
       ) : (
-        <Unready read={player} failure={t('rewards.album.failed')} />
+        <View style={styles.unready}>
+          <Unready read={player} failure={t('rewards.album.failed')} />
+        </View>
       )}
     </Page>
   );
@@ -102,4 +104,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.md,
   },
   words: {flex: 1},
+  unready: {padding: PAGE_GUTTER},
 });

@@ -5,9 +5,9 @@ import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import {useFigureName} from '../../hooks/useFigureName';
 import type {Sticker} from '../../types/sticker';
 import type {Tangram} from '../../types/tangram';
+import {SnugWords} from '../common/SnugWords';
 import {Springy} from '../common/Springy';
 import {useSurfaceColors} from '../common/surface';
-import {Words} from '../common/Words';
 import {FigureArt} from '../puzzle/FigureArt';
 import {StickerArt} from './StickerArt';
 
@@ -60,9 +60,13 @@ export function AlbumSlot({
           />
         )}
       </View>
-      <Words variant="caption" centered style={styles.name}>
+      <SnugWords
+        room={width - SPACE.sm}
+        variant="caption"
+        centered
+        style={styles.name}>
         {figure}
-      </Words>
+      </SnugWords>
     </Springy>
   );
 }
@@ -81,5 +85,5 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.violet,
   },
   art: {justifyContent: 'center'},
-  name: {maxWidth: '100%', marginTop: 2},
+  name: {marginTop: 2},
 });

@@ -6,8 +6,8 @@ import {useFigureName} from '../../hooks/useFigureName';
 import {difficultyMarkOf} from '../../tangram';
 import type {Tangram} from '../../types/tangram';
 import {ChosenMark} from '../common/ChosenMark';
+import {SnugWords} from '../common/SnugWords';
 import {Springy} from '../common/Springy';
-import {Words} from '../common/Words';
 import {FigureArt} from '../puzzle/FigureArt';
 
 interface PickerTileProps {
@@ -40,9 +40,14 @@ export const PickerTile = memo(function Tile({
         look={solved ? 'colour' : 'silhouette'}
         size={Math.round(width * 0.72)}
       />
-      <Words variant="caption" color={COLORS.ink} centered style={styles.name}>
+      <SnugWords
+        room={width - SPACE.xs}
+        variant="caption"
+        color={COLORS.ink}
+        centered
+        style={styles.name}>
         {figure}
-      </Words>
+      </SnugWords>
       <View style={styles.pips}>
         {[1, 2, 3].map(pip => (
           <View key={pip} style={[styles.pip, pip <= mark && styles.filled]} />
@@ -69,7 +74,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.paperEdge,
     backgroundColor: COLORS.paper,
   },
-  name: {flexGrow: 1, maxWidth: '100%'},
+  name: {flexGrow: 1},
   pips: {flexDirection: 'row', gap: 6},
   pip: {
     width: 8,

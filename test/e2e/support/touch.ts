@@ -13,7 +13,6 @@ export interface Finger {
 interface Glass {
   session: Promise<CDPSession>;
   down: Map<number, Spot>;
-  touches: number;
 }
 
 const glasses = new WeakMap<Page, Glass>();
@@ -23,7 +22,6 @@ function glassOf(page: Page): Glass {
     glasses.set(page, {
       session: page.context().newCDPSession(page),
       down: new Map(),
-      touches: 0,
     });
   }
   return glasses.get(page)!;
@@ -33,7 +31,11 @@ function glassOf(page: Page): Glass {
 export async function touch(page: Page, start: Spot): Promise<Finger> {
   const glass = glassOf(page);
   const session = await glass.session;
-  const id = glass.touches++;
+  // A real screen reuses ids, and Chromium relies on that to forget lifted fingers.
+  let id = 0;
+  while (glass.down.has(id)) {
+    id++;
+  }
   const send = (
     type: 'touchStart' | 'touchMove',
     spot: Spot,
