@@ -66,7 +66,9 @@ export function TogetherScreen(): ReactElement {
   const nearby = (
     <WayToPlay way="nearby">
       {wifiOff ? (
-        <Notice kind="warning" icon={WifiOff} message={t('together.wifiOff')} />
+        <Words variant="caption" soft centered>
+          {t('together.wifiOffHint')}
+        </Words>
       ) : (
         <View style={styles.pair}>
           <Pill
@@ -90,6 +92,9 @@ export function TogetherScreen(): ReactElement {
 
   return (
     <Page title={t('together.title')}>
+      {wifiOff && (
+        <Notice kind="warning" icon={WifiOff} message={t('together.wifiOff')} />
+      )}
       <View style={[styles.grow, styles.middle]}>
         <Columns first={here} second={nearby} />
       </View>
