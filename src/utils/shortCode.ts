@@ -1,8 +1,9 @@
 /**
  * No vowels, no digits that pass for vowels and no F, K, N or X, so a code
- * spells no word. Its size is prime, which the check symbol relies on.
+ * spells no word. No V, as two read as a W. Its size is prime, which the check
+ * symbol relies on.
  */
-const SYMBOLS = '256789CDHJLMPRTVW';
+const SYMBOLS = '256789CDHJLMPRTQW';
 const BASE = SYMBOLS.length;
 
 /** What a child may read off a whiteboard in place of a symbol. */
@@ -11,7 +12,8 @@ const LOOKALIKES: Record<string, string> = {
   S: '5',
   G: '6',
   B: '8',
-  U: 'V',
+  O: 'Q',
+  0: 'Q',
 };
 
 /** Its first 16 powers all differ modulo 17: each place has its own weight. */

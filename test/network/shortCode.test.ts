@@ -14,7 +14,7 @@ test('a code gives its number back', () => {
 test('a code is short and has nothing to spell a word with', () => {
   expect(toShortCode(17 ** 5 - 1, 'room')).toMatch(/^\w{3}-\w{3}$/);
   expect(toShortCode(17 ** 7 - 1, 'room')).toMatch(/^\w{4}-\w{4}$/);
-  holds(value => !/[AEIOUYFKNX0134]/.test(bare(value)));
+  holds(value => !/[AEIOUYFKNVX0134]/.test(bare(value)));
 });
 
 test('case, spaces, dashes and lookalikes make no difference', () => {
@@ -36,7 +36,7 @@ test('every wrong, missing, extra or swapped symbol is caught', () => {
     const code = [...bare(value)];
     const slips = code.flatMap((symbol, at) => [
       code.toSpliced(at, 1),
-      ...[...'256789CDHJLMPRTVWAO01'].flatMap(other => [
+      ...[...'256789CDHJLMPRTQWAV1'].flatMap(other => [
         code.with(at, other),
         code.toSpliced(at, 0, other),
       ]),
