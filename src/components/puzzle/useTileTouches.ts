@@ -127,7 +127,7 @@ export function useTileTouches(
       },
       onTouchesCancel: cancel,
     };
-  }, [grip, press, reachable, report]);
+  }, [grip, press, reachable, report, reportTouching]);
 
   return {gesture: usePanGesture(config), grip};
 }
