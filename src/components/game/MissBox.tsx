@@ -1,8 +1,7 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {COLORS, SPACE} from '../../config/tokens';
+import {COLORS} from '../../config/tokens';
 import type {Question} from '../../types/question';
 import {Card} from '../common/Card';
 import {Words} from '../common/Words';
@@ -26,12 +25,6 @@ export function MissBox({question, hasty, layout}: MissBoxProps): ReactElement {
   return (
     <Card paper style={[styles.box, {height: answersHeight}]}>
       <View style={styles.caption}>
-        <Lightbulb
-          size={16}
-          color={COLORS.amber}
-          fill={COLORS.sun}
-          strokeWidth={2.5}
-        />
         <Words
           variant={answersHeight > 150 ? 'strong' : 'caption'}
           color={COLORS.amber}
@@ -50,10 +43,5 @@ export function MissBox({question, hasty, layout}: MissBoxProps): ReactElement {
 
 const styles = StyleSheet.create({
   box: {alignItems: 'center', justifyContent: 'center', padding: 0, gap: 0},
-  caption: {
-    height: CAPTION_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-  },
+  caption: {height: CAPTION_HEIGHT, justifyContent: 'center'},
 });

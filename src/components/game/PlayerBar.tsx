@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.md,
     borderRadius: RADIUS.pill,
   },
-  who: {flex: 1, marginLeft: 6},
+  who: {flex: 1, marginHorizontal: 6},
   points: {flexDirection: 'row', alignItems: 'center', gap: SPACE.xs},
   // Two lines still fit the bar at the largest text size.
   small: {lineHeight: 16},

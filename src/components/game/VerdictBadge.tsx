@@ -49,7 +49,6 @@ export const VerdictBadge = memo(function Badge({
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: -SPACE.sm,
     right: -2,
     flexDirection: 'row',
     alignItems: 'center',
@@ -62,6 +61,7 @@ const styles = StyleSheet.create({
     transform: [{rotate: '6deg'}],
     pointerEvents: 'none',
   },
-  right: {backgroundColor: COLORS.leaf},
-  miss: {backgroundColor: COLORS.sun},
+  // Mostly off the card, so that neither hides a digit of a long sentence.
+  right: {top: -18, backgroundColor: COLORS.leaf},
+  miss: {bottom: -20, backgroundColor: COLORS.sun},
 });

@@ -13,6 +13,7 @@ import {Card} from '../../common/Card';
 import type {Icon} from '../../common/tones';
 import {Words} from '../../common/Words';
 import {Portrait} from '../../profile/Portrait';
+import {TeamName} from '../../together/TeamName';
 import type {PlayerResult} from './outcome';
 import {useSeconds} from './useSeconds';
 
@@ -84,18 +85,7 @@ export function ResultCard({
                 <Words variant="caption">{t('game.summary.winner')}</Words>
               </View>
             )}
-            {team && (
-              <View style={[styles.row, styles.team]}>
-                <View style={[styles.teamDot, {backgroundColor: team.color}]} />
-                <Words
-                  variant="caption"
-                  soft
-                  numberOfLines={1}
-                  style={styles.team}>
-                  {team.name}
-                </Words>
-              </View>
-            )}
+            {team && <TeamName team={team} />}
           </View>
         </View>
         <View
@@ -149,8 +139,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     backgroundColor: COLORS.sun,
   },
-  team: {flexShrink: 1},
-  teamDot: {width: 12, height: 12, borderRadius: 6},
   figures: {flexDirection: 'row', gap: 6},
   figure: {
     flexGrow: 1,
