@@ -18,7 +18,7 @@ export const MOTIFS = {
   cottage: {
     lit: 'M-2.2-2L0-4.2L2.2-2ZM.8-4H1.5V-2.7L.8-3.4Z',
     shaded: 'M-1.6-2H1.6V1H-1.6Z',
-    glint: 'M-1-1.5h.6v.6h-.6ZM.4-1.5h.6v.6h-.6Z',
+    glint: 'M-.9-1v-.4l.15-.15l.15.15v.4ZM.6-1v-.4l.15-.15l.15.15v.4Z',
   },
   block: {
     lit: 'M-1 1V-5L0-6V1Z',
