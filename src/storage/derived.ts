@@ -1,4 +1,4 @@
-import {type ProgressSummary, rebuildSummary} from '../progress';
+import {emptyLearning, type ProgressSummary, rebuildSummary} from '../progress';
 import type {GameRecord} from '../types/game';
 import type {QuestionLog} from '../types/question';
 import {grouped, present} from './batches';
@@ -25,7 +25,17 @@ export async function putRebuiltSummary(
   logs: QuestionLog[],
 ): Promise<void> {
   const card = await tx.get(ROWS.card(id));
-  const kept = await tx.get(ROWS.learning(id));
+  const stored = (await tx.get(ROWS.learning(id))) ?? emptyLearning;
+  const solved = new Set(
+    records
+      .filter(({participant}) => participant.solved)
+      .map(({game}) => game.tangramId),
+  );
+  // Kept from the start, these would credit the first game with their badges.
+  const kept = {
+    ...stored,
+    solvedFigures: stored.solvedFigures.filter(figure => !solved.has(figure)),
+  };
   putSummary(tx, id, rebuildSummary(records, logs, kept), {
     unfinishedId: card?.unfinishedId,
     lastAnswerAt: newestFirst(logs.map(log => log.at))[0],

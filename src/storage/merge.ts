@@ -93,6 +93,7 @@ async function mergeHistory(
   entries: Entry[],
 ): Promise<void> {
   let summary = await readSummary(tx, id);
+  const {badges} = summary.learning;
   const card = {late: 0, ...(await readDerived(tx, ROWS.card(id)))};
   const logs = inOrderAsked(ofKind('log', entries).map(({value}) => value));
   for (const log of logs) {
@@ -116,6 +117,10 @@ async function mergeHistory(
   for (const [gameId, added] of logsByGame) {
     const known = await readLogs(tx, id, gameId);
     await putLogs(tx, id, gameId, inOrderAsked([...known, ...added]));
+  }
+  if (card.late) {
+    // A badge stays with the game that earned it, so the rebuild awards them.
+    summary = {...summary, learning: {...summary.learning, badges}};
   }
   putSummary(tx, id, summary, card);
 }

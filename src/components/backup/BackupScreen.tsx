@@ -23,17 +23,21 @@ export function BackupScreen(): ReactElement {
     <Page title={t('backup.title')}>
       <SaveTroubleNotice />
       <Columns
-        first={<SaveBackupCard />}
-        second={
+        first={
           <>
-            <OpenBackupCard onPlan={setPlan} />
+            <SaveBackupCard />
             <SyncCard />
           </>
         }
+        second={
+          <>
+            <OpenBackupCard onPlan={setPlan} />
+            <Card title={t('backup.deviceBackup.title')} icon={Smartphone}>
+              <Words soft>{t('backup.deviceBackup.about')}</Words>
+            </Card>
+          </>
+        }
       />
-      <Card title={t('backup.deviceBackup.title')} icon={Smartphone}>
-        <Words soft>{t('backup.deviceBackup.about')}</Words>
-      </Card>
     </Page>
   );
 }

@@ -90,8 +90,3 @@ export function entriesOn(line: string): Entry[] | undefined {
     ? undefined
     : parsed(LineSchema, line);
 }
-
-/** Tells without parsing the line. */
-export function isLineOf(kind: Entry['kind'], line: string): boolean {
-  return line.startsWith(`["${kind}"`);
-}

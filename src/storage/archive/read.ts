@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import {FORMAT_VERSION} from '../../config/storage';
 import {CountSchema, StampSchema} from '../../types/fields';
 import {parsed} from '../transaction';
-import {isLineOf} from './lines';
 
 const HEADER_MAX_LENGTH = 1000;
 
@@ -25,17 +24,9 @@ export type RefusalReason =
 
 export interface Archive {
   createdAt?: string;
-  /** The lines of records, not yet parsed, in the order to merge them. */
+  /** The lines of records, not yet parsed. */
   lines: string[];
   fault?: RefusalReason;
-}
-
-/** Games are written from the newest, but badges go to the first to earn them. */
-function inMergeOrder(lines: string[]): string[] {
-  const games = lines.filter(line => isLineOf('game', line));
-  return lines.map(line =>
-    isLineOf('game', line) ? (games.pop() ?? line) : line,
-  );
 }
 
 /** Checks the first and last lines. Trimming takes off a BOM and any CR. */
@@ -58,7 +49,7 @@ export function openArchive(text: string): Archive {
     .filter(Boolean);
   const createdAt = parsed(HeaderSchema, first)?.createdAt;
   const footer = parsed(FooterSchema, all[all.length - 1]);
-  const lines = inMergeOrder(all.slice(1, -1));
+  const lines = all.slice(1, -1);
   if (!footer) {
     return {lines, fault: 'truncated'};
   }
