@@ -33,6 +33,7 @@ export const SAMPLES: Record<string, SampleSize> = {
   class: {pupils: 28, games: 30, days: 26, uneven: true},
   new: {pupils: 30, games: 0, days: 0},
   week: {pupils: 30, games: 10, days: 7},
+  halfTerm: {pupils: 30, games: 60, days: 42},
   year: {pupils: 30, games: 360, days: 280},
   decade: {pupils: 30, games: 3600, days: 2800},
 };
