@@ -9,3 +9,6 @@ export const PRESS_SPRING = {duration: 220, dampingRatio: 0.45};
 
 /** Long enough that no tap or slow press deletes anything. */
 export const HOLD_TO_CONFIRM_MS = 2000;
+
+/** iOS takes a frame or two to put a dialog away, even without animation. */
+export const DIALOG_GAP_MS = 100;

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -13,6 +13,7 @@ import {COLORS, SPACE} from '../../config/tokens';
 import {useSafePadding} from '../../hooks/useSafePadding';
 import {Card} from './Card';
 import {RoundButton} from './RoundButton';
+import {useDialogTurn} from './useDialogTurn';
 import {Words} from './Words';
 
 interface DialogProps {
@@ -22,9 +23,12 @@ interface DialogProps {
 }
 
 /** A paper card over the screen, open for as long as it is mounted. */
-export function Dialog({title, onClose, children}: DialogProps): ReactElement {
+export function Dialog({title, onClose, children}: DialogProps): ReactNode {
   const {t} = useTranslation();
   const safePadding = useSafePadding();
+  if (!useDialogTurn()) {
+    return null;
+  }
   return (
     <Modal
       transparent
