@@ -1,4 +1,4 @@
-import type {ViewProps} from 'react-native';
+import {Platform, type ViewProps} from 'react-native';
 
 interface KeyEvent {
   nativeEvent: {key: string; repeat?: boolean};
@@ -9,7 +9,8 @@ interface ClickEvent {
   nativeEvent: {detail?: number};
 }
 
-const ACTIONS = [{name: 'activate'}];
+// TalkBack's double tap. VoiceOver would only list it, by this English name.
+const ACTIONS = Platform.select({android: [{name: 'activate'}]});
 
 /** Lets a keyboard or screen reader work a view whose touches a gesture takes. */
 export function activationProps(activate: () => void): ViewProps {
@@ -35,6 +36,7 @@ export function activationProps(activate: () => void): ViewProps {
     tabIndex: 0,
     accessibilityActions: ACTIONS,
     onAccessibilityAction: activate,
+    onAccessibilityTap: activate,
     ...keyboard,
   };
 }
