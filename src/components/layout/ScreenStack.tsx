@@ -57,13 +57,16 @@ export function ScreenStack(): ReactElement {
       onStateChange={onStackChange}>
       <Stack.Navigator
         initialRouteName="Home"
-        screenOptions={{
+        screenOptions={({navigation}) => ({
           headerShown: false,
           animation: reducedMotion ? 'none' : 'fade',
           animationDuration: 180,
+          // iOS fades only the upper screen, and the lower would show through it.
+          contentStyle: {opacity: navigation.isFocused() ? 1 : 0},
+          animationTypeForReplace: 'pop',
           // A drag that starts near the edge must not swipe the game away.
           gestureEnabled: false,
-        }}>
+        })}>
         {SCREENS.map(([name, component]) => (
           <Stack.Screen
             key={name}
