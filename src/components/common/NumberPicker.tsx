@@ -32,6 +32,8 @@ export function NumberPicker({
             key={option.value}
             value={String(option.value)}
             label={option.label}
+            // Android takes the font from each item, and iOS from `itemStyle`.
+            style={lettering}
           />
         ))}
       </Picker>
