@@ -73,7 +73,7 @@ export class Guest {
     });
     this.link?.send(
       token
-        ? {type: 'rejoin', token}
+        ? {type: 'rejoin', token, gameId: this.game?.id}
         : {type: 'join', version: PROTOCOL_VERSION, deviceId, profiles},
     );
   }

@@ -25,8 +25,8 @@ export interface Member {
 interface GuestListEvents {
   /** Seats a device's players, or says why not. */
   admit(join: Join): Refusal | 'full' | undefined;
-  /** A member has joined or come back, and has a link. */
-  arrived(member: Member): void;
+  /** A member has joined, or come back from the game named, and has a link. */
+  arrived(member: Member, gameId?: string): void;
   moved(member: Member, move: NumberedMove): void;
   lost(member: Member): void;
   left(member: Member): void;
@@ -91,7 +91,10 @@ export class GuestList {
     member.link?.close();
     member.link = link;
     member.silence.restart();
-    this.events.arrived(member);
+    this.events.arrived(
+      member,
+      message.type === 'rejoin' ? message.gameId : undefined,
+    );
     return member;
   }
 

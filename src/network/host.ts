@@ -36,17 +36,22 @@ export class Host {
   private readonly deviceId: string;
   readonly ownIds: readonly string[];
   private game?: HostedGame;
+  private readonly pastGames: HostedGame[] = [];
   private readonly news = new Countdown(BROADCAST_MS, () => this.broadcast());
 
   private readonly guests = new GuestList({
     admit: join => this.admit(join),
-    arrived: member => {
+    arrived: (member, gameId) => {
       this.setPresence(member, 'connected');
       member.link?.send({
         type: 'joined',
         token: member.token,
         lobby: this.lobby,
       });
+      // Its team may have finished, and the room moved on, while it was cut off.
+      this.pastGames
+        .find(({match}) => match.getState().game.id === gameId)
+        ?.tellEnd(member);
     },
     moved: (member, move) => {
       this.game?.take(member, move);
@@ -120,8 +125,12 @@ export class Host {
 
   /** Back to the lobby, with everyone still in their seat. */
   playAgain(): void {
-    this.game?.match.send({type: 'end'});
+    if (!this.game) {
+      return;
+    }
+    this.game.match.send({type: 'end'});
     this.broadcast();
+    this.pastGames.push(this.game);
     this.game = undefined;
     this.view.setState({match: undefined});
     this.news.start();

@@ -43,6 +43,13 @@ export class HostedGame {
     return this.acks.has(member);
   }
 
+  tellEnd(member: Member): void {
+    const ack = this.acks.get(member);
+    if (ack !== undefined) {
+      member.link?.send({type: 'end', state: this.match.getState(), ack});
+    }
+  }
+
   /** Sends every guest the state, named for the biggest news since the last. */
   broadcast(): void {
     const state = this.match.getState();

@@ -51,7 +51,7 @@ export const GuestMessageSchema = v.union([
     message('heartbeat', {}),
     NumberedMoveSchema,
     JoinSchema,
-    message('rejoin', {token: IdSchema}),
+    message('rejoin', {token: IdSchema, gameId: v.optional(IdSchema)}),
     message('leave', {}),
   ]),
   ForeignJoinSchema,

@@ -174,6 +174,30 @@ test('a puzzle finished alone stays finished though the team went another way', 
   expect(scoreOf(stateOf(guest), mia)).toBe(177);
 });
 
+test.each([0, 1, 2])(
+  'a guest cut off as its team finished scores with it, %i games later',
+  later => {
+    const {host, guest} = play('teamCoop');
+    const first = matchOf(guest);
+    fillBoard(first, mia, 6);
+    pass();
+    guest.wifi.setOnline(false);
+    first.send(answer(mia, false));
+    fillBoard(matchOf(host), sam);
+    host.playAgain();
+    for (let game = 0; game < later; game++) {
+      host.playAgain();
+      host.start();
+    }
+    pass(8000);
+    guest.wifi.setOnline(true);
+    pass(10_000);
+    expect(scoreOf(first.getState(), mia)).toBe(167);
+    expect(first.getState().game.winnerId).toBe(RED.id);
+    expect(stateOf(guest)).toEqual((matchOf(host) ?? first).getState());
+  },
+);
+
 test('600 answers given alone all count, on one connection', () => {
   const {host, guest} = play('race');
   guest.wifi.setOnline(false);
