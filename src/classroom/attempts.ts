@@ -70,7 +70,11 @@ async function scoreLastPuzzle(
   const attempt = await store.readRow(row);
   if (attempt?.gameId && !isComplete(attempt)) {
     const played = await store.readGame(key.profileId, attempt.gameId);
-    if (played?.record.participant.solved) {
+    // Another activity may have taken the puzzle over.
+    if (
+      played?.record.participant.solved &&
+      played.record.game.activityId === key.activityId
+    ) {
       store.writeRow(row, {
         ...attempt,
         score: attempt.score + POINTS_PER_TANGRAM,

@@ -73,6 +73,19 @@ test('an unfinished puzzle keeps its pieces when another activity begins', async
   expect(await tablet.attempt(other)).toMatchObject({answered: 1, score: 11});
 });
 
+test('a puzzle that two activities shared scores in the one that solved it', async () => {
+  const {tablet, key, game} = await samBegins();
+  await game.answer('✓✓✓');
+  const other = await tablet.begin(newCode(), key.profileId);
+  const next = await tablet.play(other);
+  await next.answer('✓✓✓✓');
+  next.solve();
+  await tablet.play(other);
+  await tablet.play(key);
+  expect(await tablet.attempt(other)).toMatchObject({score: 144});
+  expect(await tablet.attempt(key)).toMatchObject({score: 33});
+});
+
 test.each(['offline', 'refuse'] as const)(
   'with the bridge set to %s, the result goes at the next launch',
   async state => {
