@@ -38,6 +38,7 @@ export async function putRebuiltSummary(
   };
   putSummary(tx, id, rebuildSummary(records, logs, kept), {
     unfinishedId: card?.unfinishedId,
+    soloId: card?.soloId,
     lastAnswerAt: newestFirst(logs.map(log => log.at))[0],
   });
 }

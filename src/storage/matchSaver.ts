@@ -92,7 +92,8 @@ export class MatchSaver {
     }
     // Not before now, so that a puzzle opened by mistake costs nothing.
     const earlier = this.unfinishedOf(participant.profileId);
-    if (earlier && earlier.game.id !== game.id) {
+    const waits = earlier?.game.mode === 'solo' && game.mode !== 'solo';
+    if (earlier && earlier.game.id !== game.id && !waits) {
       this.store.saveGame({
         ...earlier,
         game: {...earlier.game, state: 'abandoned', endedAt: at},

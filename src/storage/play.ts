@@ -43,7 +43,7 @@ export async function stamped<E extends Entry>(
   return {...entry, value: {...entry.value, updatedAt: stampAbove(seen, now)}};
 }
 
-/** The latest game in progress, except that a group game keeps a solo one. */
+/** The latest game in progress. */
 function unfinishedAfter(
   current: GameRecord | undefined,
   saved: GameRecord,
@@ -51,9 +51,7 @@ function unfinishedAfter(
   if (saved.game.state !== 'playing') {
     return current?.game.id === saved.game.id ? undefined : current;
   }
-  return current?.game.mode === 'solo' && saved.game.mode !== 'solo'
-    ? current
-    : saved;
+  return saved;
 }
 
 function summaryAfter(
@@ -64,12 +62,12 @@ function summaryAfter(
   return foldGame(log ? foldLog(summary, log) : summary, record, previous);
 }
 
-async function readUnfinished(
+async function readIfUnfinished(
   tx: Transaction,
   id: string,
+  gameId: string | undefined,
 ): Promise<GameRecord | undefined> {
-  const {unfinishedId} = await readDerived(tx, ROWS.card(id));
-  const entry = unfinishedId && (await tx.get(ROWS.game(id, unfinishedId)));
+  const entry = gameId && (await tx.get(ROWS.game(id, gameId)));
   return entry && entry.value.game.state === 'playing'
     ? entry.value
     : undefined;
@@ -78,10 +76,11 @@ async function readUnfinished(
 export async function loadPlayer(tx: Transaction, id: string): Promise<void> {
   if (await isPlayer(tx, id)) {
     await tx.load([ROWS.card(id), ROWS.learning(id), ROWS.contents(id)]);
+    const {unfinishedId} = await readDerived(tx, ROWS.card(id));
     const player: OpenPlayer = {
       summary: await readSummary(tx, id),
       stickers: await readStickers(tx, id),
-      unfinished: await readUnfinished(tx, id),
+      unfinished: await readIfUnfinished(tx, id, unfinishedId),
     };
     tx.show(({players}) => ({players: {[id]: player, ...players}}));
     tx.show(withUnfinished(id, player.unfinished));
@@ -131,7 +130,6 @@ export async function putStep(
     {kind: 'game', deviceId, value: step.record},
     now,
   );
-  const unfinished = unfinishedAfter(await readUnfinished(tx, id), entry.value);
   const known = await readLogs(tx, id, gameId);
   const log = known.some(each => each.id === step.log?.id)
     ? undefined
@@ -141,6 +139,13 @@ export async function putStep(
   if (log) {
     await putLogs(tx, id, gameId, [...known, log]);
   }
+  const {mode, state} = step.record.game;
+  const soloId = mode === 'solo' && state === 'playing' ? gameId : card.soloId;
+  const unfinished =
+    unfinishedAfter(
+      await readIfUnfinished(tx, id, card.unfinishedId),
+      entry.value,
+    ) ?? (await readIfUnfinished(tx, id, soloId));
   const isLatest = log && log.at > (card.lastAnswerAt ?? '');
   putSummary(
     tx,
@@ -149,6 +154,7 @@ export async function putStep(
     {
       ...card,
       unfinishedId: unfinished?.game.id,
+      soloId,
       lastAnswerAt: isLatest ? log.at : card.lastAnswerAt,
     },
   );

@@ -36,6 +36,8 @@ export type Roster = v.InferOutput<typeof RosterSchema>;
 const CardSchema = v.object({
   totals: TotalsSchema,
   unfinishedId: v.optional(IdSchema),
+  /** The latest solo game, offered again once a game with others is over. */
+  soloId: v.optional(IdSchema),
   lastAnswerAt: v.optional(StampSchema),
   /** Records that arrived out of order, and await a rebuild of the summary. */
   late: v.optional(CountSchema),

@@ -133,6 +133,26 @@ test('the first answer of another game abandons the old one, and its points stay
   expect(pointsOf(SAM)).toBe(12);
 });
 
+test('a solo puzzle waits while its child plays with a friend', async () => {
+  const solo = await start(SAM);
+  fillBoard(solo.match, SAM, 6);
+  const split = await start(SAM, MIA);
+  split.answer(SAM);
+  await restart();
+  const resumed = await sitDown(await savedLocalGame(store, SAM));
+  expect(resumed.id).toBe(split.id);
+
+  fillBoard(resumed.match, SAM);
+  await restart();
+  expect(store.state.getState().hasUnfinished[SAM]).toBe(true);
+  const rest = await sitDown(await savedLocalGame(store, SAM));
+  expect(rest.id).toBe(solo.id);
+  fillBoard(rest.match, SAM);
+  await restart();
+  expect(await savedLocalGame(store, SAM)).toBeUndefined();
+  expect(pointsOf(SAM)).toBe(177 + 188);
+});
+
 test('the sticker is saved with the solve, while the slower child plays on', async () => {
   const {match, answer} = await start(SAM, MIA);
   answer(MIA);
