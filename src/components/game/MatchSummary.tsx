@@ -1,18 +1,16 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import type {Match} from '../../game';
 import {useBackButton} from '../../hooks/useBackButton';
 import {useMatchState} from '../../hooks/useMatchState';
 import {useSavedMatch} from '../../hooks/useSavedMatch';
 import {liveOutcome} from './summary/outcome';
-import {SummaryPage} from './summary/SummaryPage';
+import {SummaryPage, type SummaryPageProps} from './summary/SummaryPage';
 
-interface MatchSummaryProps {
+interface MatchSummaryProps extends Pick<
+  SummaryPageProps,
+  'inRoom' | 'notice' | 'actions' | 'onHome'
+> {
   match: Match;
-  /** Shown above the results. */
-  notice?: ReactNode;
-  /** What to do next, kept in view. */
-  actions?: ReactNode;
-  onHome(): void;
 }
 
 /** The summary of a match that may still be going on for others. */

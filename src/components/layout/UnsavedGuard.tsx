@@ -1,5 +1,9 @@
 import {
+  StackActions,
+  useNavigation,
+  useNavigationState,
   usePreventRemove,
+  useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
@@ -7,7 +11,6 @@ import {useTranslation} from 'react-i18next';
 import {Dialog} from '../common/Dialog';
 import {Pill} from '../common/Pill';
 import {Words} from '../common/Words';
-import {useScreens} from './navigation';
 
 interface UnsavedGuardProps {
   unsaved: boolean;
@@ -16,9 +19,19 @@ interface UnsavedGuardProps {
 /** Asks before any way out of the screen, Android's back button included, loses typing. */
 export function UnsavedGuard({unsaved}: UnsavedGuardProps): ReactNode {
   const {t} = useTranslation();
-  const screens = useScreens();
+  const stack = useNavigation();
+  const {key} = useRoute();
+  const above = useNavigationState(
+    ({index, routes}) => index - routes.findIndex(route => route.key === key),
+  );
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(unsaved, ({data}) => setLeaving(data.action));
+  usePreventRemove(unsaved, ({data}) => {
+    // An activity's link can cover the form, and a covered screen cannot ask.
+    if (above > 0) {
+      stack.dispatch(StackActions.pop(above));
+    }
+    setLeaving(data.action);
+  });
   const close = (): void => setLeaving(undefined);
   return (
     leaving && (
@@ -29,7 +42,7 @@ export function UnsavedGuard({unsaved}: UnsavedGuardProps): ReactNode {
           label={t('common.unsaved.leave')}
           onPress={() => {
             close();
-            screens.dispatch(leaving);
+            stack.dispatch(leaving);
           }}
         />
       </Dialog>

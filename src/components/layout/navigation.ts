@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
 import type {AdultsRoutes} from '../adults/routes';
 import type {BackupRoutes} from '../backup/routes';
 import type {GameRoutes} from '../game/routes';
@@ -24,6 +25,37 @@ export interface ScreenProps<Name extends keyof Routes> {
   route: {params: Routes[Name]};
 }
 
-export function useScreens(): NativeStackNavigationProp<Routes> {
-  return useNavigation<NativeStackNavigationProp<Routes>>();
+const MOVES = [
+  'navigate',
+  'replace',
+  'reset',
+  'goBack',
+  'popTo',
+  'popToTop',
+] as const;
+
+type Stack = NativeStackNavigationProp<Routes>;
+
+/**
+ * The ways to another screen, which work only while the caller's is on top. Two
+ * fingers can press two buttons at once, and the second would move the wrong screen.
+ */
+export function useScreens(): Stack {
+  const stack = useNavigation<Stack>();
+  return useMemo(
+    () => ({
+      ...stack,
+      ...Object.fromEntries(
+        MOVES.map(move => [
+          move,
+          (...args: unknown[]) => {
+            if (stack.isFocused()) {
+              Reflect.apply(stack[move], stack, args);
+            }
+          },
+        ]),
+      ),
+    }),
+    [stack],
+  );
 }

@@ -33,6 +33,16 @@ function Album({profileId, stickers}: AlbumProps): ReactElement {
     (best, each) => (best && best.earnedAt > each.earnedAt ? best : each),
     undefined,
   );
+  // A fresh stack, because the game's summary leads to the album again.
+  const play = (tangramId: string): void =>
+    screens.reset({
+      index: 2,
+      routes: [
+        {name: 'Home'},
+        {name: 'Stickers', params: {profileId}},
+        {name: 'Game', params: {profileIds: [profileId], tangramId}},
+      ],
+    });
   return (
     <>
       <View style={styles.tally}>
@@ -54,10 +64,7 @@ function Album({profileId, stickers}: AlbumProps): ReactElement {
           const press = (): void =>
             sticker
               ? setOpened({sticker, figure: nameOf(tangram)})
-              : screens.navigate('Game', {
-                  profileIds: [profileId],
-                  tangramId: tangram.id,
-                });
+              : play(tangram.id);
           return (
             <AlbumSlot
               tangram={tangram}

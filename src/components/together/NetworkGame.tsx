@@ -32,6 +32,7 @@ export function NetworkGame({
 
   return done ? (
     <MatchSummary
+      inRoom
       match={match}
       notice={
         trouble?.notice ??

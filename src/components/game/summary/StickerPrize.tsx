@@ -20,6 +20,7 @@ interface StickerPrizeProps {
   placed: readonly Placement[];
   /** Whose it is, where two children share the summary. */
   name?: string;
+  leadsToAlbum: boolean;
 }
 
 export function StickerPrize({
@@ -27,6 +28,7 @@ export function StickerPrize({
   profileId,
   placed,
   name,
+  leadsToAlbum,
 }: StickerPrizeProps): ReactElement {
   const {t} = useTranslation();
   const screens = useScreens();
@@ -48,12 +50,14 @@ export function StickerPrize({
         <Words variant="strong" color={COLORS.sun}>
           {t('game.summary.bonus', {count: POINTS_PER_TANGRAM})}
         </Words>
-        <Pill
-          icon={Sticker}
-          label={t('game.summary.stickers')}
-          onPress={() => screens.navigate('Stickers', {profileId})}
-          style={styles.album}
-        />
+        {leadsToAlbum && (
+          <Pill
+            icon={Sticker}
+            label={t('game.summary.stickers')}
+            onPress={() => screens.navigate('Stickers', {profileId})}
+            style={styles.album}
+          />
+        )}
       </View>
     </Card>
   );

@@ -16,10 +16,12 @@ import {hasWon, type Outcome, type PlayerResult} from './outcome';
 import {ResultCard} from './ResultCard';
 import {StickerPrize, UnsolvedFigure} from './StickerPrize';
 
-interface SummaryPageProps {
+export interface SummaryPageProps {
   outcome: Outcome;
   /** A game from the history: it has a date, and no bearing on today's goal. */
   past?: boolean;
+  /** The room's next game can start at any time, so no other screen may cover it. */
+  inRoom?: boolean;
   /** Shown above the results. */
   notice?: ReactNode;
   /** What to do next, kept in view. */
@@ -31,6 +33,7 @@ interface SummaryPageProps {
 export function SummaryPage({
   outcome,
   past,
+  inRoom,
   notice,
   actions,
   onBack,
@@ -53,6 +56,7 @@ export function SummaryPage({
           key={sticker.profileId}
           tangram={tangram}
           name={nameIfShared(sticker.profileId)}
+          leadsToAlbum={!inRoom}
           {...sticker}
         />
       ))}
