@@ -1,6 +1,9 @@
-import {useId, useLayoutEffect} from 'react';
+import {createContext, useContext, useId, useLayoutEffect} from 'react';
 import {createStore, useStore} from 'zustand';
 import {DIALOG_GAP_MS} from '../../config/touch';
+
+/** True within a hidden view, whose modals would show all the same. */
+export const HiddenContext = createContext(false);
 
 const shown = createStore<string | undefined>(() => undefined);
 let open: string[] = [];
@@ -29,9 +32,12 @@ function setOpen(ids: string[]): void {
  */
 export function useDialogTurn(): boolean {
   const id = useId();
+  const hidden = useContext(HiddenContext);
   useLayoutEffect(() => {
-    setOpen([...open, id]);
-    return () => setOpen(open.filter(other => other !== id));
-  }, [id]);
+    if (!hidden) {
+      setOpen([...open, id]);
+      return () => setOpen(open.filter(other => other !== id));
+    }
+  }, [id, hidden]);
   return useStore(shown) === id;
 }

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAdultGate} from '../../hooks/useAdultGate';
+import {useAdultGate, useAdultLock} from '../../hooks/useAdultGate';
 import {Dialog} from '../common/Dialog';
 import {HoldButton} from '../common/HoldButton';
 import {Pill} from '../common/Pill';
@@ -19,6 +19,9 @@ export function DeleteProfile({
   const {t} = useTranslation();
   const askAdult = useAdultGate();
   const [asking, setAsking] = useState(false);
+  if (useAdultLock() && asking) {
+    setAsking(false);
+  }
   const confirm = (): void => {
     setAsking(false);
     onConfirm();

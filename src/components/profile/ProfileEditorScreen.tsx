@@ -11,7 +11,7 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {starterProfile, type ProfileForm} from '../../config/profiles';
-import {useAdultGate, useAdultLock} from '../../hooks/useAdultGate';
+import {useAdultLock, useGate} from '../../hooks/useAdultGate';
 import {useAppStore, useProfile} from '../../hooks/useAppStore';
 import {isLegalLevel} from '../../types/profile';
 import {newId} from '../../utils/ids';
@@ -39,7 +39,8 @@ export function ProfileEditorScreen({
   const {t} = useTranslation();
   const screens = useScreens();
   const store = useAppStore();
-  const askAdult = useAdultGate();
+  const gate = useGate();
+  const locked = useAdultLock();
   const {faults, scrollRef, showFirstFault} = useFaultFinder();
   const stored = useProfile(route.params?.profileId);
   const [opened] = useState(
@@ -47,8 +48,6 @@ export function ProfileEditorScreen({
   );
   // Only what was touched, so an edit that syncs in meanwhile is not undone.
   const [changes, setChanges] = useState<Partial<ProfileForm>>({});
-  // Fields once open stay open, so the gate's time limit never hides an edit.
-  const [locked, setLocked] = useState(useAdultLock());
   const [stage, setStage] = useState<'editing' | 'refused' | 'done'>('editing');
   // The name and avatar do not wait for the long form below them to be drawn.
   const whole = useDeferredValue(true, false);
@@ -56,6 +55,13 @@ export function ProfileEditorScreen({
     (more: Partial<ProfileForm>) =>
       setChanges(before => ({...before, ...more})),
     [],
+  );
+  const changeAsAdult = useCallback(
+    (more: Partial<ProfileForm>) => {
+      gate.keepOpen();
+      change(more);
+    },
+    [gate, change],
   );
 
   // After the render that lifts the unsaved guard.
@@ -68,7 +74,10 @@ export function ProfileEditorScreen({
   const form = {...(stored ?? opened), ...changes};
   const nameError = nameMessage(t, form.name);
   const save = (): void => {
-    if (nameError || !isLegalLevel(form)) {
+    if (locked && !isLegalLevel(form)) {
+      // The fault is in the part that has locked since.
+      gate.ask(() => {});
+    } else if (nameError || !isLegalLevel(form)) {
       setStage('refused');
       showFirstFault();
     } else {
@@ -105,19 +114,22 @@ export function ProfileEditorScreen({
       <Words>{t('profile.level.locked')}</Words>
       <Pill
         label={t('profile.level.unlock')}
-        onPress={() => askAdult(() => setLocked(false))}
+        onPress={() => gate.ask(() => {})}
       />
     </Card>
   ) : (
     <>
       <Card paper icon={Calculator} title={t('profile.level.title')}>
-        <LevelFields level={form} onChange={change} />
+        <LevelFields level={form} onChange={changeAsAdult} />
       </Card>
       <Card paper icon={LifeBuoy} title={t('profile.help.title')}>
-        <HelpFields support={form} onChange={change} />
+        <HelpFields support={form} onChange={changeAsAdult} />
       </Card>
       <Card paper>
-        <TeamField teamId={form.teamId} onChange={teamId => change({teamId})} />
+        <TeamField
+          teamId={form.teamId}
+          onChange={teamId => changeAsAdult({teamId})}
+        />
       </Card>
     </>
   );

@@ -4,7 +4,6 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {initialAmendments, type Newcomer} from '../../../classroom/classList';
 import {NAME_MAX_LENGTH} from '../../../config/limits';
-import {useAdultLock} from '../../../hooks/useAdultGate';
 import type {ClassListDraft} from '../../../hooks/useClassList';
 import {Card} from '../../common/Card';
 import {ChipGroup, OneChoice} from '../../common/ChipGroup';
@@ -20,7 +19,6 @@ interface DraftProps {
 
 function Newcomers({draft}: DraftProps): ReactElement {
   const {t} = useTranslation();
-  const locked = useAdultLock();
   const [opened, setOpened] = useState<Newcomer>();
   const {newcomers} = draft;
   const included = newcomers.filter(each => each.included);
@@ -59,7 +57,7 @@ function Newcomers({draft}: DraftProps): ReactElement {
           />
         ))}
       </ChipGroup>
-      {opened && !locked && (
+      {opened && (
         <NewcomerDialog
           newcomer={opened}
           takenNames={draft.namesBeside(opened)}

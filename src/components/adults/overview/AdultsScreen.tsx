@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasPin} from '../../../classroom/gate';
-import {useAdultLock, useGate, useHasPin} from '../../../hooks/useAdultGate';
+import {useGate, useHasPin} from '../../../hooks/useAdultGate';
 import {useSummaries} from '../../../hooks/usePlayer';
 import {Notice} from '../../common/Notice';
 import {RoundButton} from '../../common/RoundButton';
@@ -22,7 +22,6 @@ export function AdultsScreen({
   const {t} = useTranslation();
   const screens = useScreens();
   const gate = useGate();
-  const locked = useAdultLock();
   const canLock = useHasPin();
   const summaries = useSummaries();
   const [choosingPin, setChoosingPin] = useState(false);
@@ -33,10 +32,6 @@ export function AdultsScreen({
       params !== undefined && !hasPin(gate.state.getState(), Date.now()),
     );
   }, [params, gate]);
-  // A dialog would stay in front of the locked screen.
-  if (locked && choosingPin) {
-    setChoosingPin(false);
-  }
 
   const lockAndLeave = (): void => {
     screens.popToTop();

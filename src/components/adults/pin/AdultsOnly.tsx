@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAdultLock, useGate} from '../../../hooks/useAdultGate';
 import {EmptyState} from '../../common/EmptyState';
 import {Pill} from '../../common/Pill';
+import {HiddenContext} from '../../common/useDialogTurn';
 import {useScreens} from '../../layout/navigation';
 import {Page} from '../../layout/Page';
 
@@ -43,7 +44,7 @@ export function AdultsOnly({children}: PropsWithChildren): ReactElement {
       <View
         onStartShouldSetResponderCapture={noteTouch}
         style={locked ? styles.hidden : styles.shown}>
-        {children}
+        <HiddenContext value={locked}>{children}</HiddenContext>
       </View>
       {locked && <LockedPage />}
     </>

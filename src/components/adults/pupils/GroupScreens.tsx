@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DEFAULT_LEVEL} from '../../../config/presets';
-import {useAdultLock} from '../../../hooks/useAdultGate';
 import {useAppStore} from '../../../hooks/useAppStore';
 import {useProfilesByName} from '../../../hooks/useProfilesByName';
 import {isLegalLevel, type Level, type Profile} from '../../../types/profile';
@@ -104,12 +103,10 @@ export function GroupTeamScreen({
   route,
 }: ScreenProps<'GroupTeam'>): ReactElement {
   const pupils = useGroup(route.params.profileIds);
-  const locked = useAdultLock();
   const [teamId, setTeamId] = useState(pupils.at(0)?.teamId);
   return (
     <GroupForm changed="team" pupils={pupils} change={{teamId}}>
-      {/* Unmounted with the lock, so that its dialog does not stay in front. */}
-      {!locked && <TeamField teamId={teamId} onChange={setTeamId} />}
+      <TeamField teamId={teamId} onChange={setTeamId} />
     </GroupForm>
   );
 }
