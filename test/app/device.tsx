@@ -75,7 +75,9 @@ export async function launch(names, {prepare = nothing, transport} = {}) {
     wifi: {watch: listener => listener('192.168.0.2')},
     links: {
       initial: async () => null,
-      subscribe: listener => void (hearLink = listener),
+      subscribe(listener) {
+        hearLink = listener;
+      },
     },
     Gradient: () => null,
     playSound: nothing,
