@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useMeasuredWidth} from '../../hooks/useMeasuredWidth';
 import {useScreenSize} from '../../hooks/useScreenSize';
@@ -7,13 +7,14 @@ import type {Profile} from '../../types/profile';
 import {fitTiles, TILE_GAP} from '../layout/fitTiles';
 import {PAGE_GUTTER, PAGE_MAX_WIDTH} from '../layout/Page';
 import {ProfileTile} from './ProfileTile';
+import type {Tag} from './TileTag';
 
 interface ProfileGridProps {
   profiles: readonly Profile[];
   /** Turns the tiles into checkboxes. */
   chosenIds?: readonly string[];
-  /** A line under a name. */
-  renderDetail?(profile: Profile): ReactNode;
+  /** Labels under a name. */
+  tagsOf?(profile: Profile): Tag[];
   onPress(profile: Profile): void;
 }
 
@@ -23,7 +24,7 @@ export const FAMILY_SIZE = 4;
 export function ProfileGrid({
   profiles,
   chosenIds,
-  renderDetail,
+  tagsOf,
   onPress,
 }: ProfileGridProps): ReactElement {
   const screen = useScreenSize();
@@ -47,7 +48,7 @@ export function ProfileGrid({
           profile={profile}
           width={tileWidth}
           chosen={chosenIds?.includes(profile.id)}
-          renderDetail={renderDetail}
+          tagsOf={tagsOf}
           onPress={press}
         />
       ))}

@@ -1,4 +1,4 @@
-import {memo, type ReactElement, type ReactNode} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {RADIUS, SPACE} from '../../config/tokens';
 import type {Profile} from '../../types/profile';
@@ -7,12 +7,13 @@ import {SnugWords} from '../common/SnugWords';
 import {Springy} from '../common/Springy';
 import {useTone} from '../common/tones';
 import {Portrait} from './Portrait';
+import {TileTag, type Tag} from './TileTag';
 
 interface ProfileTileProps {
   profile: Profile;
   width: number;
   chosen?: boolean;
-  renderDetail?(profile: Profile): ReactNode;
+  tagsOf?(profile: Profile): Tag[];
   onPress(profile: Profile): void;
 }
 
@@ -20,15 +21,17 @@ export const ProfileTile = memo(function Tile({
   profile,
   width,
   chosen,
-  renderDetail,
+  tagsOf,
   onPress,
 }: ProfileTileProps): ReactElement {
   const {face, ink} = useTone(chosen ? 'lilac' : 'quiet');
+  const tags = tagsOf?.(profile);
   return (
     <Springy
       label={profile.name}
       role={chosen === undefined ? 'button' : 'checkbox'}
       aria-checked={chosen}
+      accessibilityValue={{text: tags?.map(({text}) => text).join(', ')}}
       onPress={() => onPress(profile)}
       style={[styles.tile, face, {width}]}>
       <Portrait
@@ -43,7 +46,9 @@ export const ProfileTile = memo(function Tile({
         style={styles.name}>
         {profile.name}
       </SnugWords>
-      {renderDetail?.(profile)}
+      {tags?.map((tag, place) => (
+        <TileTag key={place} {...tag} />
+      ))}
       {chosen && <ChosenMark />}
     </Springy>
   );

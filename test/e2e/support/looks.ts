@@ -119,45 +119,45 @@ function scaleText(scale: number): void {
   }
 }
 
-/** Runs in the page, until measuring has stopped changing the layout. */
-async function settle(): Promise<void> {
+/** Runs in the page until it has been still for some frames. Says whether it changed. */
+async function settle(stillFrames: number): Promise<boolean> {
   await document.fonts.ready;
-  let quietFrames = 0;
-  const changes = new MutationObserver(() => (quietFrames = 0));
+  let [frame, lastChange] = [0, -1];
+  const changes = new MutationObserver(() => (lastChange = frame));
   changes.observe(document, {subtree: true, childList: true, attributes: true});
-  for (let frame = 0; frame < 60 && quietFrames < 3; frame++) {
-    quietFrames++;
+  for (; frame < 30 && frame <= lastChange + stillFrames; frame++) {
     await new Promise(next => requestAnimationFrame(() => setTimeout(next)));
+    // The safe-area library hears of new insets at the end of a transition.
+    if (document.getAnimations().some(each => each instanceof CSSTransition)) {
+      lastChange = frame;
+    }
   }
   changes.disconnect();
+  return lastChange >= 0;
 }
 
-const sessions = new WeakMap<Page, CDPSession>();
+const worn = new WeakMap<Page, {look: Look; session: CDPSession}>();
 
 /** Changes the look and leaves the app where it is. Needs `exposeProps`. */
 export async function wear(page: Page, look: Look): Promise<void> {
   const {size, language, textScale, notches, keyboard} = look;
-  if (!sessions.has(page)) {
-    sessions.set(page, await page.context().newCDPSession(page));
+  if (worn.get(page)?.look === look) {
+    return;
   }
-  await sessions.get(page)!.send('Emulation.setSafeAreaInsetsOverride', {
+  const session =
+    worn.get(page)?.session ?? (await page.context().newCDPSession(page));
+  worn.set(page, {look, session});
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
     insets: notches ? {...INSETS[size], ...(keyboard && {bottom: 0})} : {},
   });
-  await page.setViewportSize({
-    width: SIZES[size].width,
-    height: SIZES[size].height - (keyboard ? KEYBOARD_HEIGHT[size] : 0),
-  });
+  const height = SIZES[size].height - (keyboard ? KEYBOARD_HEIGHT[size] : 0);
+  if (page.viewportSize()!.height !== height) {
+    await page.setViewportSize({...SIZES[size], height});
+  }
   await page.evaluate(speak, language);
-  // The safe-area library hears of new insets at the end of a transition.
-  await page.evaluate(() =>
-    Promise.allSettled(
-      document
-        .getAnimations()
-        .filter(animation => animation instanceof CSSTransition)
-        .map(({finished}) => finished),
-    ),
-  );
-  await page.evaluate(settle);
-  await page.evaluate(scaleText, textScale);
-  await page.evaluate(settle);
+  // Scaled text can change what the app measures, and so the text that it draws.
+  for (let pass = 0, changed = true; changed && pass < 4; pass++) {
+    await page.evaluate(scaleText, textScale);
+    changed = await page.evaluate(settle, pass === 0 ? 3 : 2);
+  }
 }

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import {useCallback, type ReactElement, type ReactNode} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {beginAttempt, isComplete} from '../../../classroom/attempts';
 import {COLORS} from '../../../config/tokens';
@@ -15,9 +15,9 @@ import {Pill} from '../../common/Pill';
 import {useScreens} from '../../layout/navigation';
 import {Page} from '../../layout/Page';
 import {ProfileGrid} from '../../profile/ProfileGrid';
+import type {Tag} from '../../profile/TileTag';
 import {Unready} from '../../progress/Unready';
 import {ActivityHeading} from '../ActivityHeading';
-import {TileTag} from '../TileTag';
 import {attemptProgress} from '../wording';
 
 const TICK = <Check size={14} color={COLORS.ink} strokeWidth={3.5} />;
@@ -35,14 +35,13 @@ export function RollPage({activity}: RollPageProps): ReactElement {
   const read = useAttempts(activity.id);
   const attempts = read.value;
 
-  const renderProgress = useCallback(
-    ({id}: Profile): ReactNode => {
+  const progressOf = useCallback(
+    ({id}: Profile): Tag[] => {
       const attempt = attempts?.get(id);
-      return isComplete(attempt) ? (
-        <TileTag text={t('common.done')} fill={COLORS.mint} mark={TICK} />
-      ) : (
-        attempt && <TileTag text={attemptProgress(t, attempt)} />
-      );
+      if (isComplete(attempt)) {
+        return [{text: t('common.done'), fill: COLORS.mint, mark: TICK}];
+      }
+      return attempt ? [{text: attemptProgress(t, attempt)}] : [];
     },
     [attempts, t],
   );
@@ -62,11 +61,7 @@ export function RollPage({activity}: RollPageProps): ReactElement {
       </Card>
       <Unready read={read} failure={t('common.unreadable.title')} />
       {attempts && (
-        <ProfileGrid
-          profiles={profiles}
-          renderDetail={renderProgress}
-          onPress={start}
-        />
+        <ProfileGrid profiles={profiles} tagsOf={progressOf} onPress={start} />
       )}
       {profiles.length === 0 && (
         <EmptyState

@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import {SPACE} from '../../../config/tokens';
 import {useProfilesByName} from '../../../hooks/useProfilesByName';
-import type {Profile} from '../../../types/profile';
 import {toggled} from '../../../utils/toggled';
 import {EmptyState} from '../../common/EmptyState';
 import {Notice} from '../../common/Notice';
@@ -14,12 +13,8 @@ import {Pill} from '../../common/Pill';
 import {useScreens, type ScreenProps} from '../../layout/navigation';
 import {Page} from '../../layout/Page';
 import {ProfileGrid} from '../../profile/ProfileGrid';
-import {PupilTag} from './PupilTag';
 import {QuickPicks} from './QuickPicks';
-
-const renderTag = (profile: Profile): ReactElement => (
-  <PupilTag profile={profile} />
-);
+import {usePupilTags} from './usePupilTags';
 
 /** Chooses the pupils whose level or team is to change together. */
 export function PupilsScreen({
@@ -28,6 +23,7 @@ export function PupilsScreen({
   const {t} = useTranslation();
   const screens = useScreens();
   const profiles = useProfilesByName();
+  const tagsOf = usePupilTags();
   const scroller = useRef<ScrollView>(null);
   const [profileIds, setProfileIds] = useState<string[]>([]);
   const disabled = profileIds.length === 0;
@@ -95,7 +91,7 @@ export function PupilsScreen({
       <ProfileGrid
         profiles={profiles}
         chosenIds={profileIds}
-        renderDetail={renderTag}
+        tagsOf={tagsOf}
         onPress={({id}) => setProfileIds(ids => toggled(ids, id))}
       />
     </Page>

@@ -3,18 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import {Words} from '../common/Words';
 
-interface TileTagProps {
+export interface Tag {
   text: string;
   fill?: string;
   mark?: ReactNode;
 }
 
 /** A small label under a pupil's name, which reads the same on a chosen tile. */
-export function TileTag({
-  text,
-  fill = COLORS.paper,
-  mark,
-}: TileTagProps): ReactElement {
+export function TileTag({text, fill = COLORS.paper, mark}: Tag): ReactElement {
   return (
     <View style={[styles.tag, {backgroundColor: fill}]}>
       {mark}
