@@ -23,6 +23,10 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions,
   },
+  projects: [
+    {name: 'app', testIgnore: 'monkey.spec.ts'},
+    {name: 'monkey', testMatch: 'monkey.spec.ts'},
+  ],
   webServer: [
     {
       command: `npm run -s preview:build && npm run -s preview:serve -- --port ${PORT} --strictPort`,
