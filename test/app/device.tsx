@@ -1,96 +1,83 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {ScreenStackItem} from 'react-native-screens';
+import {act, render} from '@testing-library/react-native';
+import {Dimensions, View} from 'react-native';
 import {App} from '../../App';
 import {FakeClassroom} from '../../dev/classroom/fakeClassroom';
 import {filesOver} from '../../dev/device/files';
+import {writeSample} from '../../dev/sample';
 import {MemoryStore} from '../../dev/storage/memoryStore';
 import {openInMemory} from '../../dev/storage/openInMemory';
+import {codeBridge} from '../../src/classroom/codeBridge';
 import {starterProfile} from '../../src/config/profiles';
-import {DIALOG_GAP_MS} from '../../src/config/touch';
 import {idOf} from '../game/table';
+import {memoryLan, ROOM} from '../network/lan';
+import {layOut} from './layOut';
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-const nothing = () => {};
+const PHONE = {width: 390, height: 844};
+export const TABLET = {width: 1024, height: 768};
 
-/** Jest lays nothing out, so every view that asks is given one size. */
-function layOut() {
-  const layout = {x: 0, y: 0, width: 744, height: 490};
-  screen.UNSAFE_root.findAll(
-    ({type, props}) => type === 'View' && props.onLayout,
-  ).forEach(({props}) =>
-    props.onLayout({nativeEvent: {layout}, persist: nothing}),
-  );
-}
-
-export async function wait(ms = DIALOG_GAP_MS) {
-  await act(() => jest.advanceTimersByTimeAsync(ms));
-  await act(async () => layOut());
-  await act(() => jest.advanceTimersByTimeAsync(0));
-}
-
-const PRESSABLE = /button|radio/;
-
-export const button = name => screen.queryByRole(PRESSABLE, {name});
-
-/** Fingers that lift together are all heard before the next render. */
-export async function tapTogether(...names) {
-  const buttons = names.map(name => screen.getByRole(PRESSABLE, {name}));
-  act(() => buttons.forEach(each => fireEvent(each, 'accessibilityAction')));
-  await wait();
-}
-
-export async function tap(...names) {
-  for (const name of names) {
-    await tapTogether(name);
+/** React renders only as `act` ends, so its effects start their timers first. */
+export async function wait(ms = 200) {
+  for (const step of [0, ms]) {
+    await act(() => jest.advanceTimersByTimeAsync(step));
   }
+  await layOut();
 }
-
-export const stackDepth = () =>
-  screen.UNSAFE_getAllByType(ScreenStackItem).length;
 
 /** The whole app on Jest's fake timers. `prepare` gets the store before launch. */
-export async function launch(names, {prepare = nothing, transport} = {}) {
+export async function launch({
+  size = PHONE,
+  sample,
+  names = [],
+  prepare,
+  addDevice = memoryLan(),
+}) {
+  Dimensions.set({window: {...size, scale: 2, fontScale: 1}});
   const storage = new MemoryStore();
+  if (sample) {
+    await writeSample(storage, sample);
+  }
   const store = await openInMemory({storage});
   store.saveProfiles(
     names.map(name => starterProfile(idOf(name), name, Math.random)),
   );
-  await prepare(store);
+  await prepare?.(store);
   await store.saved();
   store.close();
 
-  let hearLink;
   const services = {
     storage,
-    transport,
     files: filesOver(new MemoryStore()),
-    classroom: new FakeClassroom(() => 'working'),
-    sharing: {share: jest.fn()},
-    speech: {hasOfflineVoice: async () => false, stop: nothing},
-    discovery: {isAllowed: async () => true, browse: () => nothing},
-    wifi: {watch: listener => listener('192.168.0.2')},
-    links: {
-      initial: async () => null,
-      subscribe(listener) {
-        hearLink = listener;
-      },
+    classroom: codeBridge(new FakeClassroom(() => 'working')),
+    transport: addDevice(),
+    wifi: {watch: listener => listener(ROOM.host)},
+    discovery: {
+      isAllowed: async () => true,
+      announce: () => jest.fn(),
+      browse: () => jest.fn(),
     },
-    Gradient: () => null,
-    playSound: nothing,
-    vibrate: nothing,
-    keepAwake: nothing,
-    languages: () => ['en'],
+    links: {initial: async () => null, subscribe: jest.fn()},
+    speech: {hasOfflineVoice: async () => false},
+    sharing: {share: jest.fn()},
+    capture: async () => btoa('a picture'),
+    Gradient: View,
+    playSound: jest.fn(),
+    vibrate: jest.fn(),
+    keepAwake: jest.fn(),
+    languages: () => ['en-US'],
   };
   render(<App services={services} />);
   await wait();
   return {
     services,
+    addDevice,
     async openLink(url) {
-      act(() => hearLink(url));
+      const [hear] = services.links.subscribe.mock.lastCall;
+      act(() => hear(url));
       await wait();
     },
   };

@@ -2,13 +2,15 @@ import {screen} from '@testing-library/react-native';
 import {sealPin} from '../../src/classroom/pin';
 import {PIN_ROW} from '../../src/classroom/rows';
 import {GATE_OPEN_MS} from '../../src/config/classroom';
-import {button, launch, tap, wait} from './device';
+import {launch, wait} from './device';
+import {button, tap} from './player';
 
 const PIN = '2468';
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  await launch(['Sam', 'Mia'], {
+  await launch({
+    names: ['Sam', 'Mia'],
     prepare: store => store.writeRow(PIN_ROW, sealPin(PIN)),
   });
 });

@@ -1,57 +1,15 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {Dimensions, StyleSheet, View} from 'react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 import {PointerType, State} from 'react-native-gesture-handler';
-import {App} from '../../../App';
-import {filesOver} from '../../../dev/device/files';
-import {writeSample} from '../../../dev/sample';
-import {MemoryStore} from '../../../dev/storage/memoryStore';
-import {codeBridge} from '../../../src/classroom/codeBridge';
-import {DRAG_LIFT} from '../../../src/config/puzzle';
-import {memoryLan, ROOM} from '../../network/lan';
-import {layOut} from './layOut';
+import {DRAG_LIFT} from '../../src/config/puzzle';
+import {wait} from './device';
 
 /** The `eventType` of gesture-handler's touch events, which it does not export. */
 const TOUCH = {down: 1, move: 2, up: 3};
 
-/** React renders only as `act` ends, so its effects start their timers first. */
-export async function wait(ms = 200) {
-  for (const step of [0, ms]) {
-    await act(() => jest.advanceTimersByTimeAsync(step));
-  }
-  await layOut();
-}
+const PRESSABLE = /button|radio/;
 
-export async function launch({width, height}, sample = undefined) {
-  Dimensions.set({window: {width, height, scale: 2, fontScale: 1}});
-  const addDevice = memoryLan();
-  const services = {
-    storage: new MemoryStore(),
-    files: filesOver(new MemoryStore()),
-    classroom: codeBridge(),
-    transport: addDevice(),
-    wifi: {watch: listener => listener(ROOM.host)},
-    discovery: {
-      isAllowed: async () => true,
-      announce: () => jest.fn(),
-      browse: () => jest.fn(),
-    },
-    links: {initial: async () => null, subscribe: jest.fn()},
-    speech: {hasOfflineVoice: async () => false},
-    sharing: {share: jest.fn()},
-    capture: async () => btoa('a picture'),
-    Gradient: View,
-    playSound: jest.fn(),
-    vibrate: jest.fn(),
-    keepAwake: jest.fn(),
-    languages: () => ['en-US'],
-  };
-  if (sample) {
-    await writeSample(services.storage, sample);
-  }
-  render(<App services={services} />);
-  await wait();
-  return {services, addDevice};
-}
+export const button = name => screen.queryByRole(PRESSABLE, {name});
 
 /** Sends what the native side would to the gesture that the view lies in. */
 async function gesture(view, events) {
@@ -85,6 +43,13 @@ export async function tap(...labels) {
       })),
     );
   }
+}
+
+/** Fingers that lift together are all heard before the next render. */
+export async function tapTogether(...names) {
+  const buttons = names.map(name => screen.getByRole(PRESSABLE, {name}));
+  act(() => buttons.forEach(each => fireEvent(each, 'accessibilityAction')));
+  await wait();
 }
 
 /** A double tap with VoiceOver on. */

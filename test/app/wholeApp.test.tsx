@@ -2,23 +2,9 @@ import {act, screen} from '@testing-library/react-native';
 import {Modal} from 'react-native';
 import {PIECE_COUNT} from '../../src/config/limits';
 import {newGuest, ROOM} from '../network/lan';
-import {
-  activate,
-  answer,
-  launch,
-  placePiece,
-  tap,
-  type,
-  wait,
-} from './support/player';
+import {launch, TABLET, wait} from './device';
+import {activate, answer, placePiece, tap, type} from './player';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-
-const PHONE = {width: 390, height: 844};
-const TABLET = {width: 1024, height: 768};
 const FAMILY = {pupils: 2, games: 4, days: 3};
 const CELEBRATION_SECONDS = 10;
 const PIN = [...'2468'];
@@ -40,7 +26,7 @@ afterEach(async () => {
 });
 
 test('a new player drags seven earned pieces into place and shares the sticker', async () => {
-  const {services} = await launch(PHONE, FAMILY);
+  const {services} = await launch({sample: FAMILY});
   await tap('New profile');
   await type('Name', 'Ava');
   await tap('Grade 1', 'Subtraction', 'Multiple choice only', 'Lots', 'Save');
@@ -64,7 +50,7 @@ test('a new player drags seven earned pieces into place and shares the sticker',
 });
 
 test('a family looks at its progress and settings, then plays together', async () => {
-  const {addDevice} = await launch(TABLET, FAMILY);
+  const {addDevice} = await launch({size: TABLET, sample: FAMILY});
   await tap('Sam', /^All badges/, 'Close', /, solved\. /);
   shows(/answers$/);
   await tap('Home', 'Settings', 'About and privacy', 'Licenses');
@@ -85,7 +71,7 @@ test('a family looks at its progress and settings, then plays together', async (
 });
 
 test('a teacher adds a class behind a PIN, and a student starts the activity', async () => {
-  await launch(TABLET);
+  await launch({size: TABLET});
   await tap('Adults’ area', 'Add a class');
   await type('Class list', 'Sam\nZoë');
   await tap('Grade 3', 'Add 2 students', ...PIN, 'Done');
@@ -97,7 +83,7 @@ test('a teacher adds a class behind a PIN, and a student starts the activity', a
 });
 
 test('iOS is never asked for a dialog while another is up or closing', async () => {
-  const {services} = await launch(PHONE, FAMILY);
+  const {services} = await launch({sample: FAMILY});
   await tap('Adults’ area', 'Adults’ PIN', ...PIN, 'Done', 'Lock and go Home');
 
   await tap('Play together', 'Split screen', 'Pick a puzzle', /^Cat, /);
