@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPOKEN_FACT_MS} from '../../config/timing';
 import {useCues} from '../../hooks/useCues';
@@ -72,6 +72,8 @@ export function QuestionDesk({
     press,
     match.profileIds.length === 1 && inView && question,
   );
+  // A new pose redraws seven tiles, which the earned piece should not wait for.
+  const pose = useDeferredValue(poseFor(result, hasAllPieces));
 
   if (assignment?.over && hasAllPieces && !result) {
     return <QuestionsOver layout={layout} />;
@@ -92,9 +94,7 @@ export function QuestionDesk({
   return (
     <View {...keyboard} style={[styles.desk, {gap}]}>
       <View style={[styles.asking, !catAbove && styles.row, {gap}]}>
-        {catSize > 0 && (
-          <TangramCat pose={poseFor(result, hasAllPieces)} size={catSize} />
-        )}
+        {catSize > 0 && <TangramCat pose={pose} size={catSize} />}
         <QuestionCard
           question={question}
           result={result}

@@ -1,6 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
 import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import {useFigureName} from '../../hooks/useFigureName';
 import {difficultyMarkOf} from '../../tangram';
@@ -9,6 +10,14 @@ import {ChosenMark} from '../common/ChosenMark';
 import {SnugWords} from '../common/SnugWords';
 import {Springy} from '../common/Springy';
 import {FigureArt} from '../puzzle/FigureArt';
+
+/** Diamonds in one path, since a turned view for each makes scrolling costly. */
+function pips(count: number): string {
+  return Array.from(
+    {length: count},
+    (_, pip) => `M${1 + 14 * pip} 6l5-5l5 5l-5 5Z`,
+  ).join('');
+}
 
 interface PickerTileProps {
   tangram: Tangram;
@@ -48,11 +57,10 @@ export const PickerTile = memo(function Tile({
         style={styles.name}>
         {figure}
       </SnugWords>
-      <View style={styles.pips}>
-        {[1, 2, 3].map(pip => (
-          <View key={pip} style={[styles.pip, pip <= mark && styles.filled]} />
-        ))}
-      </View>
+      <Svg aria-hidden width={40} height={12} style={styles.pips}>
+        <Path d={pips(3)} fill="none" stroke={COLORS.violet} />
+        <Path d={pips(mark)} fill={COLORS.violet} />
+      </Svg>
       {solved && (
         <View style={styles.corner}>
           <ChosenMark />
@@ -75,14 +83,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.paper,
   },
   name: {flexGrow: 1},
-  pips: {flexDirection: 'row', gap: 6},
-  pip: {
-    width: 8,
-    height: 8,
-    borderWidth: 1,
-    borderColor: COLORS.violet,
-    transform: [{rotate: '45deg'}],
-  },
-  filled: {backgroundColor: COLORS.violet},
+  pips: {marginVertical: -2},
   corner: {position: 'absolute', top: 12, right: 12},
 });
