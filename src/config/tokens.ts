@@ -11,7 +11,7 @@ export const COLORS = {
   paper: '#FFF9EE',
   paperShade: '#F1E7D4',
   paperEdge: '#D5C5A5',
-  glass: 'rgba(18, 12, 54, 0.74)',
+  glass: 'rgba(26, 17, 72, 0.9)',
   glassEdge: 'rgba(255, 255, 255, 0.2)',
   night: '#140E38',
   /** The launch screen's colour. */

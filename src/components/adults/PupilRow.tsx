@@ -13,6 +13,8 @@ interface PupilRowProps {
   detail: string;
   /** At the end of the row. */
   figure: string;
+  /** From 0 to 1, drawn as a bar under the figure. */
+  share?: number;
 }
 
 /** One pupil in a list on paper. It opens their profile. */
@@ -20,6 +22,7 @@ export function PupilRow({
   profile,
   detail,
   figure,
+  share,
 }: PupilRowProps): ReactElement {
   const screens = useScreens();
   return (
@@ -34,9 +37,16 @@ export function PupilRow({
           {detail}
         </Words>
       </View>
-      <Words variant="strong" style={styles.figure}>
-        {figure}
-      </Words>
+      <View style={styles.end}>
+        <Words variant="strong" style={styles.figure}>
+          {figure}
+        </Words>
+        {share !== undefined && (
+          <View style={styles.track}>
+            <View style={[styles.bar, {width: `${share * 100}%`}]} />
+          </View>
+        )}
+      </View>
     </Springy>
   );
 }
@@ -51,5 +61,8 @@ const styles = StyleSheet.create({
     borderColor: COLORS.paperShade,
   },
   who: {flex: 1},
-  figure: {maxWidth: '40%', textAlign: 'right'},
+  end: {maxWidth: '40%', alignItems: 'flex-end', gap: SPACE.xs},
+  figure: {textAlign: 'right'},
+  track: {width: 72, borderRadius: 4, backgroundColor: COLORS.paperEdge},
+  bar: {height: 8, borderRadius: 4, backgroundColor: COLORS.violet},
 });

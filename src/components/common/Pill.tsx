@@ -24,7 +24,7 @@ export function Pill({
   return (
     <Springy {...rest} style={[styles.pill, big && styles.big, face, style]}>
       {Glyph && (
-        <View>
+        <View style={rest.disabled && styles.dim}>
           <Glyph size={big ? 26 : 20} color={ink} strokeWidth={2.5} />
         </View>
       )}
@@ -32,7 +32,11 @@ export function Pill({
         variant="strong"
         color={ink}
         centered
-        style={[styles.label, big && styles.bigLabel]}>
+        style={[
+          styles.label,
+          big && styles.bigLabel,
+          rest.disabled && styles.dim,
+        ]}>
         {rest.label}
       </Words>
     </Springy>
@@ -41,6 +45,8 @@ export function Pill({
 
 const styles = StyleSheet.create({
   pill: {
+    // When disabled, only its words dim, so the scenery never shows through.
+    opacity: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -51,6 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: 26,
   },
   big: {minHeight: 62, borderRadius: 31, paddingHorizontal: SPACE.xl},
+  dim: {opacity: 0.5},
   label: {flexShrink: 1},
   bigLabel: {fontSize: 22},
 });

@@ -91,7 +91,7 @@ export function Springy({
         aria-label={label}
         aria-disabled={disabled}
         {...rest}
-        style={[styles.target, style, disabled && styles.disabled, squash]}
+        style={[styles.target, disabled && styles.disabled, style, squash]}
       />
     </GestureDetector>
   );

@@ -11,7 +11,7 @@ const LETTER_WIDTHS: [RegExp, number][] = [
   [/W/, 0.96],
   [/[A-ZÀ-Þ]/, 0.73],
 ];
-const USUAL_WIDTH = 0.59;
+const USUAL_WIDTH = 0.57;
 
 function widthOf(word: string): number {
   return [...word]

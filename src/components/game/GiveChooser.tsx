@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {RADIUS, SPACE} from '../../config/tokens';
+import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import {receiversFor} from '../../game';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useMatchState} from '../../hooks/useMatchState';
@@ -82,7 +82,12 @@ export function GiveChooser({
 }
 
 const styles = StyleSheet.create({
-  cover: {alignItems: 'center', justifyContent: 'center'},
+  cover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+    backgroundColor: COLORS.scrim,
+  },
   card: {width: '100%', maxWidth: 440, padding: SPACE.sm, gap: SPACE.xs},
   heading: {
     flexDirection: 'row',

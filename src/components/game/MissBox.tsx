@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {COLORS} from '../../config/tokens';
+import {writtenStep} from '../../i18n/mathWords';
 import type {Question} from '../../types/question';
 import {Card} from '../common/Card';
 import {Words} from '../common/Words';
@@ -22,6 +23,13 @@ export function MissBox({question, hasty, layout}: MissBoxProps): ReactElement {
   const {t} = useTranslation();
   const {deskWidth, answersHeight} = layout;
   const margin = Math.round(answersHeight * 0.11);
+  const {firstStep, operandA} = question;
+  // The picture shows the second step, which starts from the first one's result.
+  const lead = firstStep
+    ? t('teaching.firstStep', {
+        step: `${writtenStep(t, firstStep)} = ${operandA}`,
+      })
+    : t('game.miss');
   return (
     <Card paper style={[styles.box, {height: answersHeight}]}>
       <View style={styles.caption}>
@@ -29,7 +37,7 @@ export function MissBox({question, hasty, layout}: MissBoxProps): ReactElement {
           variant={answersHeight > 150 ? 'strong' : 'caption'}
           color={COLORS.amber}
           numberOfLines={1}>
-          {t(hasty ? 'game.takeYourTime' : 'game.miss')}
+          {hasty ? t('game.takeYourTime') : lead}
         </Words>
       </View>
       <MissPicture

@@ -50,7 +50,7 @@ export const PlayerPuzzle = memo(function WiredPuzzle({
 
   return (
     <>
-      <View style={[styles.fill, gift && styles.dimmed]}>
+      <View style={[styles.fill, gift && styles.covered]}>
         <Puzzle
           tangram={tangram}
           placed={placed}
@@ -74,5 +74,5 @@ export const PlayerPuzzle = memo(function WiredPuzzle({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  dimmed: {opacity: 0.25, pointerEvents: 'none'},
+  covered: {pointerEvents: 'none'},
 });

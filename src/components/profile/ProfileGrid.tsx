@@ -21,6 +21,9 @@ interface ProfileGridProps {
 /** Up to this many profiles are a family, and get large tiles. */
 export const FAMILY_SIZE = 4;
 
+/** On a tablet, a few tiles grow to about this width. */
+const ROOMY_TILE = 190;
+
 export function ProfileGrid({
   profiles,
   chosenIds,
@@ -37,7 +40,11 @@ export function ProfileGrid({
   const large =
     profiles.length <= FAMILY_SIZE && (screen.tablet || profiles.length !== 3);
   const leastTile = (large ? 128 : 88) * (screen.tablet ? 1.3 : 1);
-  const {columns, width: tileWidth} = fitTiles(width, leastTile);
+  const evenShare = Math.min(ROOMY_TILE, width / profiles.length - TILE_GAP);
+  const {columns, width: tileWidth} = fitTiles(
+    width,
+    screen.tablet ? Math.max(leastTile, evenShare) : leastTile,
+  );
   return (
     <View
       style={[styles.grid, profiles.length < columns && styles.centered]}

@@ -6,6 +6,7 @@ import {SPACE} from '../../config/tokens';
 import type {Level} from '../../types/profile';
 import {Field} from '../common/Field';
 import {NumberPicker} from '../common/NumberPicker';
+import {Words} from '../common/Words';
 
 type Range = Pick<Level, 'rangeMin' | 'rangeMax'>;
 
@@ -63,6 +64,9 @@ export function RangeFields({
                   })
                 }
               />
+              <Words variant="caption" soft centered aria-hidden>
+                {t(`profile.level.places.${name}`)}
+              </Words>
             </View>
           );
         })}

@@ -30,7 +30,7 @@ function FactTile({fact, misses, onPress}: FactTileProps): ReactElement {
       })}
       onPress={onPress}
       style={[styles.tile, face]}>
-      <Words variant="strong" centered>
+      <Words variant="heading" centered>
         {sentence}
       </Words>
       <Words variant="caption" soft>

@@ -49,14 +49,24 @@ declare global {
 /** Runs in the page. The DOM keeps no trace of the props that only phones use. */
 export function exposeProps(): void {
   window.propsAround = element => {
-    const props = [];
+    const lineage = [];
     let fiber = Object.entries(element).find(([key]) =>
       key.startsWith('__reactFiber'),
     )?.[1];
-    for (; fiber; fiber = fiber.return) {
-      props.push(fiber.memoizedProps ?? {});
+    for (; fiber?.return; fiber = fiber.return) {
+      lineage.unshift(fiber);
     }
-    return props;
+    // React keeps two copies of each, and only the way down finds those on show.
+    let shown = fiber?.stateNode.current;
+    return lineage
+      .map(either => {
+        shown = shown.child;
+        while (shown !== either && shown !== either.alternate) {
+          shown = shown.sibling;
+        }
+        return shown.memoizedProps ?? {};
+      })
+      .reverse();
   };
 }
 

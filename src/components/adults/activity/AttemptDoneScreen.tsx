@@ -37,6 +37,7 @@ export function AttemptDoneScreen({
           <NextPupil activityId={attempt.id} />
           {unfinished?.game.activityId === attempt.id && (
             <Pill
+              tone="mint"
               icon={Shapes}
               label={t('adults.activity.finishPuzzle')}
               onPress={() => screens.replace('ActivityGame', params)}

@@ -97,6 +97,7 @@ function Week({summaries}: WeekProps): ReactElement {
               t('adults.week.days', {count: week.days}).replace(' ', '\u00A0'),
             ].join(' · ')}
             figure={t('adults.week.right', {percent: accuracy(week)})}
+            share={accuracyOf(week)}
           />
         ))}
       </View>
