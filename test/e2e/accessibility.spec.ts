@@ -7,7 +7,7 @@ import {
   textFaults,
 } from './support/audit';
 import {button, expect, launch, SIZES, test} from './support/device';
-import {LONGEST_LANGUAGE, PLAIN, type Look} from './support/looks';
+import {LONGEST_LANGUAGE, PLAIN, settleText, type Look} from './support/looks';
 import {
   earnPieces,
   openQuestion,
@@ -41,12 +41,23 @@ async function layoutFaults(page) {
   ];
 }
 
+/** A view that is measured late has the old text scale, so a fault must last. */
+async function lastingFaults(page, {textScale}) {
+  let found = await layoutFaults(page);
+  for (let again = 0; again < 3 && found.length > 0; again++) {
+    await page.waitForTimeout(300);
+    await settleText(page, textScale);
+    found = await layoutFaults(page);
+  }
+  return found;
+}
+
 for (const [leg, walk] of Object.entries(TOUR)) {
   test(`every screen can be read and worked: ${leg}`, async ({context}) => {
     test.slow();
     const faults = new Set<string>();
     async function visit({page, name, look}: Stop) {
-      const found = await layoutFaults(page);
+      const found = await lastingFaults(page, look);
       if (look === PLAIN) {
         found.push(...(await seriousViolations(page)));
       }

@@ -70,6 +70,9 @@ const styles = StyleSheet.create({
   scenes: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    // Two rows of five on any screen.
+    maxWidth: 320,
+    alignSelf: 'center',
     justifyContent: 'center',
     gap: 6,
   },

@@ -165,6 +165,11 @@ export async function wear(page: Page, look: Look): Promise<void> {
     await page.setViewportSize({...SIZES[size], height});
   }
   await page.evaluate(speak, language);
+  await settleText(page, textScale);
+}
+
+/** Scales whatever text is now on the screen. */
+export async function settleText(page: Page, textScale: number): Promise<void> {
   // Scaled text can change what the app measures, and so the text that it draws.
   for (let pass = 0, changed = true; changed && pass < 4; pass++) {
     await page.evaluate(scaleText, textScale);
