@@ -21,6 +21,8 @@
       }
       #app {
         display: flex;
+        /* As on a phone. A caret left by a tap would slow every later frame. */
+        user-select: none;
       }
       :focus-visible {
         outline: 3px solid #fff;
