@@ -52,7 +52,6 @@ export function HostedGameView({
     />
   ) : (
     <Pill
-      tone="coral"
       icon={Flag}
       label={t('together.game.end')}
       onPress={() => ask('end')}

@@ -1,24 +1,33 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SPACE} from '../../config/tokens';
+import {SPACE, TYPE} from '../../config/tokens';
 import type {GameTeam} from '../../game';
 import {useSurfaceColors} from '../common/surface';
 import {Words} from '../common/Words';
 
 interface TeamNameProps {
   team: GameTeam;
+  variant?: keyof typeof TYPE;
 }
 
 /** No text lies on the colour, which another device may have chosen. */
-export function TeamName({team}: TeamNameProps): ReactElement {
+export function TeamName({
+  team,
+  variant = 'caption',
+}: TeamNameProps): ReactElement {
   const {text} = useSurfaceColors();
   return (
     <View style={styles.row}>
       <View>
-        <Flag size={18} color={text} fill={team.color} strokeWidth={1.5} />
+        <Flag
+          size={TYPE[variant].fontSize + 4}
+          color={text}
+          fill={team.color}
+          strokeWidth={1.5}
+        />
       </View>
-      <Words variant="caption" numberOfLines={2} style={styles.name}>
+      <Words variant={variant} numberOfLines={2} style={styles.name}>
         {team.name}
       </Words>
     </View>

@@ -15,6 +15,7 @@ import {headlineOf} from './headline';
 import {hasWon, type Outcome, type PlayerResult} from './outcome';
 import {ResultCard} from './ResultCard';
 import {StickerPrize, UnsolvedFigure} from './StickerPrize';
+import {WinnerBanner} from './WinnerBanner';
 
 export interface SummaryPageProps {
   outcome: Outcome;
@@ -100,6 +101,7 @@ export function SummaryPage({
       }
       footer={actions}
       onBack={onBack}>
+      <WinnerBanner outcome={outcome} />
       {notice}
       {past && (
         <Words soft>
