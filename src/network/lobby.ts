@@ -56,10 +56,24 @@ function isWornBy(teams: readonly GameTeam[], color: string): boolean {
   return teams.some(team => team.color === color);
 }
 
+/** A player's own team keeps its colour even while its members sit elsewhere. */
+function teamsHoldingColors(lobby: Lobby): GameTeam[] {
+  const inPlay = teamsInPlay(lobby);
+  return lobby.teams.filter(team => team.brought || inPlay.includes(team));
+}
+
+/** Leaves out a built-in team whose colour a player's own team has. */
+export function teamsOnOffer(lobby: Lobby): GameTeam[] {
+  const holders = teamsHoldingColors(lobby);
+  return lobby.teams.filter(
+    team => holders.includes(team) || !isWornBy(holders, team.color),
+  );
+}
+
 /** A team of a new colour while there is no opponent, and then the smallest. */
 function teamToEvenUp(lobby: Lobby): GameTeam {
   const inPlay = teamsInPlay(lobby);
-  const fresh = lobby.teams.find(({color}) => !isWornBy(inPlay, color));
+  const fresh = teamsOnOffer(lobby).find(({color}) => !isWornBy(inPlay, color));
   const sizeOf = ({id}: GameTeam) => membersOf(lobby, id).length;
   return fresh && inPlay.length < 2
     ? fresh
@@ -70,10 +84,11 @@ function teamToEvenUp(lobby: Lobby): GameTeam {
 
 /** The first team made on each tablet has the same colour, so one must change. */
 function inOwnColor(team: GameTeam, lobby: Lobby): GameTeam {
-  const spare = Object.values(TEAM_COLORS).find(
-    color => !isWornBy(lobby.teams, color),
-  );
-  return spare && isWornBy(teamsInPlay(lobby), team.color)
+  const holders = teamsHoldingColors(lobby);
+  const unwornBy = (teams: readonly GameTeam[]) =>
+    Object.values(TEAM_COLORS).find(color => !isWornBy(teams, color));
+  const spare = unwornBy(lobby.teams) ?? unwornBy(holders);
+  return spare && isWornBy(holders, team.color)
     ? {...team, color: spare}
     : team;
 }

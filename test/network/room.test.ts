@@ -1,5 +1,5 @@
 import {boardOf, hasSolved, playerOf} from '../../src/game';
-import {entrantOf} from '../../src/network/lobby';
+import {entrantOf, teamsOnOffer} from '../../src/network/lobby';
 import {
   answer,
   BLUE,
@@ -109,6 +109,19 @@ describe('teams', () => {
     );
     expect(colors[0]).toBe(RED.color);
     expect(new Set(colors).size).toBe(3);
+  });
+
+  test('a built-in team is neither offered nor filled in the colour of a real one', () => {
+    const owls = {...RED, id: idOf('owls'), name: 'Owls'};
+    const {host, join} = openRoom([]);
+    const offered = () => teamsOnOffer(viewOf(host).lobby).map(({id}) => id);
+    join([onTeam('Sam', owls)]);
+    expect(offered()).toEqual([BLUE.id, owls.id]);
+    host.moveToTeam(sam, BLUE.id);
+    join(['Mia']);
+    expect(offered()).toEqual([BLUE.id, owls.id]);
+    host.remove(mia);
+    expect(offered()).toEqual([RED.id, BLUE.id]);
   });
 
   test('a team of the same name on two tablets is one team', () => {

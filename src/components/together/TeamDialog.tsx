@@ -2,7 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../../config/tokens';
-import {membersOf, type Lobby, type LobbySeat} from '../../network/lobby';
+import {
+  membersOf,
+  teamsOnOffer,
+  type Lobby,
+  type LobbySeat,
+} from '../../network/lobby';
 import {Chip} from '../common/Chip';
 import {Dialog} from '../common/Dialog';
 import {Portrait} from '../profile/Portrait';
@@ -26,7 +31,7 @@ export function TeamDialog({
   return (
     <Dialog title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title} style={styles.teams}>
-        {lobby.teams.map(team => (
+        {teamsOnOffer(lobby).map(team => (
           <Chip
             key={team.id}
             label={team.name}
