@@ -17,24 +17,26 @@ import {Portrait} from '../profile/Portrait';
 import {FigureArt} from '../puzzle/FigureArt';
 import {TeamName} from './TeamName';
 
-/** Kept clear beside the figure, for its count of pieces. */
-const CORNER = 28;
-
 interface BuilderProps {
   player: Player;
+  /** In a race, the board's header has the name already. */
+  named: boolean;
 }
 
 function Builder({
   player: {name, avatar, presence, correct, wrong},
+  named,
 }: BuilderProps): ReactElement {
   const {t} = useTranslation();
   return (
     <View style={styles.builder}>
       <Portrait avatar={avatar} size={36} />
       <View style={styles.fill}>
-        <Words variant="strong" numberOfLines={1}>
-          {name}
-        </Words>
+        {named && (
+          <Words variant="strong" numberOfLines={1}>
+            {name}
+          </Words>
+        )}
         <Words variant="caption" soft>
           {presence === 'disconnected'
             ? t('together.rivals.disconnected')
@@ -72,7 +74,21 @@ export function WatchedBoard({state, board}: WatchedBoardProps): ReactElement {
         placed,
       })}
       style={styles.card}>
-      {team && <TeamName team={team} />}
+      <View style={styles.header}>
+        <View style={styles.fill}>
+          {team ? (
+            <TeamName team={team} variant="heading" />
+          ) : (
+            <Words variant="heading" numberOfLines={1}>
+              {name}
+            </Words>
+          )}
+        </View>
+        {won && <Crown size={22} color={COLORS.amber} fill={COLORS.sun} />}
+        <Words variant="heading" color={COLORS.violet}>
+          {t('together.rivals.count', {placed})}
+        </Words>
+      </View>
       <View style={styles.fill} onLayout={measure}>
         <View style={[StyleSheet.absoluteFill, styles.figure]}>
           {tangram && room && (
@@ -80,20 +96,18 @@ export function WatchedBoard({state, board}: WatchedBoardProps): ReactElement {
               placements={tangram.targets}
               filled={board.placed}
               look="silhouette"
-              size={Math.min(room.width - 2 * CORNER, room.height * 0.92)}
+              size={Math.min(room.width, room.height) * 0.92}
             />
           )}
-        </View>
-        <View style={styles.corner}>
-          <Words variant="strong" color={COLORS.violet}>
-            {t('together.rivals.count', {placed})}
-          </Words>
-          {won && <Crown size={22} color={COLORS.amber} fill={COLORS.sun} />}
         </View>
       </View>
       <View style={styles.builders}>
         {builders.map(player => (
-          <Builder key={player.profileId} player={player} />
+          <Builder
+            key={player.profileId}
+            player={player}
+            named={team !== undefined}
+          />
         ))}
       </View>
     </Card>
@@ -104,7 +118,12 @@ const styles = StyleSheet.create({
   card: {flex: 1, padding: SPACE.sm, gap: SPACE.xs, overflow: 'hidden'},
   fill: {flex: 1},
   figure: {alignItems: 'center', justifyContent: 'center'},
-  corner: {alignSelf: 'flex-end', alignItems: 'center', minWidth: CORNER},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+  },
   builders: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs},
   builder: {
     flexGrow: 1,
