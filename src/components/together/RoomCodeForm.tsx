@@ -8,11 +8,16 @@ import {Pill} from '../common/Pill';
 import {TextField} from '../common/TextField';
 
 interface RoomCodeFormProps {
+  /** A room has been found, and is the easier way in. */
+  quiet: boolean;
   onChoose(address: Address): void;
 }
 
 /** The way in where a network blocks discovery. */
-export function RoomCodeForm({onChoose}: RoomCodeFormProps): ReactElement {
+export function RoomCodeForm({
+  quiet,
+  onChoose,
+}: RoomCodeFormProps): ReactElement {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
   const [refused, setRefused] = useState<string>();
@@ -44,7 +49,7 @@ export function RoomCodeForm({onChoose}: RoomCodeFormProps): ReactElement {
         maxLength={40}
       />
       <Pill
-        tone="sky"
+        tone={quiet ? 'quiet' : 'sky'}
         icon={KeyRound}
         label={t('together.join.useCode')}
         onPress={submit}

@@ -1,10 +1,11 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import LogIn from 'lucide-react-native/icons/log-in';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {RADIUS, SPACE} from '../../config/tokens';
-import {useRooms} from '../../hooks/useRooms';
+import {RADIUS, SPACE, TOUCH_SIZE} from '../../config/tokens';
+import type {useRooms} from '../../hooks/useRooms';
 import type {Address} from '../../services/network';
+import {Card} from '../common/Card';
 import {EmptyState} from '../common/EmptyState';
 import {Springy} from '../common/Springy';
 import {useTone} from '../common/tones';
@@ -16,32 +17,39 @@ interface RoomTileProps {
   onPress(): void;
 }
 
+/** The whole card is the button. Its pill only says what a tap will do. */
 function RoomTile({host, onPress}: RoomTileProps): ReactElement {
   const {t} = useTranslation();
-  const {face, ink} = useTone('quiet');
+  const {face, ink} = useTone('mint');
   const room = useRoomName(host);
   return (
-    <Springy
-      label={t('together.join.room', {room})}
-      onPress={onPress}
-      style={[styles.tile, face]}>
-      <RoomPicture host={host} size={64} />
-      <Words variant="title" style={styles.name}>
-        {room}
-      </Words>
-      <ChevronRight size={28} color={ink} strokeWidth={2.5} />
+    <Springy label={t('together.join.room', {room})} onPress={onPress}>
+      <Card paper style={styles.tile}>
+        <RoomPicture host={host} size={96} />
+        <View style={styles.words}>
+          <Words variant="title">{room}</Words>
+          <View style={[styles.join, face]}>
+            <LogIn size={22} color={ink} strokeWidth={2.5} />
+            <Words variant="heading" color={ink}>
+              {t('together.players.join')}
+            </Words>
+          </View>
+        </View>
+      </Card>
     </Springy>
   );
 }
 
-interface RoomListProps {
-  ownHost: string;
+interface RoomListProps extends ReturnType<typeof useRooms> {
   onChoose(address: Address): void;
 }
 
-export function RoomList({ownHost, onChoose}: RoomListProps): ReactElement {
+export function RoomList({
+  rooms,
+  overdue,
+  onChoose,
+}: RoomListProps): ReactElement {
   const {t} = useTranslation();
-  const {rooms, overdue} = useRooms(ownHost);
   if (rooms.length === 0) {
     const stage = overdue ? 'noneFound' : 'looking';
     return (
@@ -72,9 +80,15 @@ const styles = StyleSheet.create({
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.sm,
-    borderRadius: RADIUS.lg,
+    padding: SPACE.md,
   },
-  name: {flex: 1},
+  words: {flex: 1, gap: SPACE.sm},
+  join: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    borderRadius: RADIUS.pill,
+  },
 });
