@@ -107,6 +107,9 @@ test('check 8: a square goes to a teammate, not an opponent, and the team wins t
   await solvePuzzle(leo);
   for (const device of [sam, mia, leo]) {
     await expect(shown(device, 'Owls finished first!')).toBeVisible();
+    await expect(
+      device.getByRole('img', {name: 'Winner: Owls'}),
+    ).toBeInViewport();
     await expect(shown(device, 'Sticker earned')).toBeVisible();
     await expect(button(device, 'Play again')).toBeVisible();
   }
@@ -116,13 +119,14 @@ test('check 9: with Wi-Fi off, the connect message shows and split screen stays'
   context,
 }) => {
   const page = await addDevice(context, ['Sam']);
+  await page.setViewportSize({width: 360, height: 640});
   const wifi = wifiSwitch('Sam');
   await flip(page, wifi, 'off');
   await button(page, 'Join game').tap();
   await expect(shown(page, WIFI_OFF)).toBeVisible();
   await button(page, 'Back').tap();
   await button(page, 'Play together').tap();
-  await expect(shown(page, WIFI_OFF)).toBeInViewport();
+  await expect(shown(page, WIFI_OFF)).toBeInViewport({ratio: 1});
   await expect(button(page, 'Split screen')).toBeEnabled();
   await expect(button(page, 'Host a game')).toHaveCount(0);
 
@@ -154,6 +158,9 @@ test('three devices race, the others play on until the host ends it, and all pla
   await button(sam, 'End for everyone').tap();
   for (const device of devices) {
     await expect(shown(device, 'Mia wins!')).toBeVisible();
+    await expect(
+      device.getByRole('img', {name: 'Winner: Mia'}),
+    ).toBeInViewport();
     await expect(resultOf(device, 'Sam')).toContainText('177');
     await expect(resultOf(device, 'Leo')).toContainText('22');
   }

@@ -19,22 +19,26 @@ import {SplitScreenArt, WifiArt} from './DeviceArt';
 
 interface WayToPlayProps {
   way: 'here' | 'nearby';
+  /** On a phone the picture gives way, so that a message needs no scrolling. */
+  warns?: boolean;
   children: ReactNode;
 }
 
-function WayToPlay({way, children}: WayToPlayProps): ReactElement {
+function WayToPlay({way, warns, children}: WayToPlayProps): ReactElement {
   const {t} = useTranslation();
   const {width, height, tablet} = useScreenSize();
   const Art = way === 'here' ? SplitScreenArt : WifiArt;
   return (
     <Card>
-      <Art
-        size={
-          tablet
-            ? Math.min(width / 7.5, 150)
-            : Math.min(height / 9, width / 4.2)
-        }
-      />
+      {(tablet || !warns) && (
+        <Art
+          size={
+            tablet
+              ? Math.min(width / 7.5, 150)
+              : Math.min(height / 9, width / 4.2)
+          }
+        />
+      )}
       <View>
         <Words variant="title" role="heading" centered>
           {t(`together.${way}.title`)}
@@ -64,11 +68,18 @@ export function TogetherScreen(): ReactElement {
     </WayToPlay>
   );
   const nearby = (
-    <WayToPlay way="nearby">
+    <WayToPlay way="nearby" warns={wifiOff}>
       {wifiOff ? (
-        <Words variant="caption" soft centered>
-          {t('together.wifiOffHint')}
-        </Words>
+        <>
+          <Notice
+            kind="warning"
+            icon={WifiOff}
+            message={t('together.wifiOff')}
+          />
+          <Words variant="caption" soft centered>
+            {t('together.wifiOffHint')}
+          </Words>
+        </>
       ) : (
         <View style={styles.pair}>
           <Pill
@@ -92,9 +103,6 @@ export function TogetherScreen(): ReactElement {
 
   return (
     <Page title={t('together.title')}>
-      {wifiOff && (
-        <Notice kind="warning" icon={WifiOff} message={t('together.wifiOff')} />
-      )}
       <View style={[styles.grow, styles.middle]}>
         <Columns first={here} second={nearby} />
       </View>
