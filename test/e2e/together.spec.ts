@@ -119,7 +119,6 @@ test('check 9: with Wi-Fi off, the connect message shows and split screen stays'
   context,
 }) => {
   const page = await addDevice(context, ['Sam']);
-  await page.setViewportSize({width: 360, height: 640});
   const wifi = wifiSwitch('Sam');
   await flip(page, wifi, 'off');
   await button(page, 'Join game').tap();

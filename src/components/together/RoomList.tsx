@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, SPACE, TOUCH_SIZE} from '../../config/tokens';
 import type {useRooms} from '../../hooks/useRooms';
+import {useScreenSize} from '../../hooks/useScreenSize';
 import type {Address} from '../../services/network';
 import {Card} from '../common/Card';
 import {EmptyState} from '../common/EmptyState';
@@ -21,13 +22,15 @@ interface RoomTileProps {
 function RoomTile({host, onPress}: RoomTileProps): ReactElement {
   const {t} = useTranslation();
   const {face, ink} = useTone('mint');
+  const {tablet, landscape} = useScreenSize();
+  const roomy = tablet && landscape;
   const room = useRoomName(host);
   return (
     <Springy label={t('together.join.room', {room})} onPress={onPress}>
       <Card paper style={styles.tile}>
-        <RoomPicture host={host} size={96} />
+        <RoomPicture host={host} size={roomy ? 152 : 96} />
         <View style={styles.words}>
-          <Words variant="title">{room}</Words>
+          <Words variant={roomy ? 'hero' : 'title'}>{room}</Words>
           <View style={[styles.join, face]}>
             <LogIn size={22} color={ink} strokeWidth={2.5} />
             <Words variant="heading" color={ink}>

@@ -101,7 +101,6 @@ export function SummaryPage({
       }
       footer={actions}
       onBack={onBack}>
-      <WinnerBanner outcome={outcome} />
       {notice}
       {past && (
         <Words soft>
@@ -117,6 +116,7 @@ export function SummaryPage({
         first={
           results.length > 1 ? (
             <>
+              <WinnerBanner outcome={outcome} />
               {ownCards}
               {figure}
             </>
