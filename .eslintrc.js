@@ -74,7 +74,7 @@ module.exports = {
       env: {browser: true, node: true},
     },
     {
-      files: ['index.ts', 'App.tsx', 'src/**'],
+      files: ['./index.ts', 'App.tsx', 'src/**'],
       rules: {
         ...restrict(noStandIns),
         '@typescript-eslint/explicit-module-boundary-types': 'error',

@@ -8,8 +8,10 @@ const savers = new WeakMap<Match, MatchSaver>();
 /** Saves the match as it goes, for as long as any caller is mounted. */
 export function useSavedMatch(match: Match): MatchSaver {
   const store = useAppStore();
-  const saver = savers.get(match) ?? new MatchSaver(match, store, Date.now);
-  savers.set(match, saver);
+  if (!savers.has(match)) {
+    savers.set(match, new MatchSaver(match, store, Date.now));
+  }
+  const saver = savers.get(match)!;
   useEffect(() => saver.watch(), [saver]);
   return saver;
 }

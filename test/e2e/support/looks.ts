@@ -32,9 +32,9 @@ const KEYBOARD_HEIGHT: Record<SizeName, number> = {
 };
 
 function lengthOf(language: Language): number {
-  const {figures: _, ...strings} =
+  const strings =
     createTranslator(language).getResourceBundle(language, 'translation') ?? {};
-  return JSON.stringify(strings).length;
+  return JSON.stringify({...strings, figures: undefined}).length;
 }
 
 export const [LONGEST_LANGUAGE] = [...LANGUAGES].sort(
