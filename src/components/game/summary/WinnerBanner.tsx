@@ -58,7 +58,10 @@ export function WinnerBanner({
         ))}
       </View>
       <View style={styles.words}>
-        <Words variant="strong" color={COLORS.sun}>
+        <Words
+          variant="strong"
+          color={COLORS.sun}
+          centered={team !== undefined}>
           {label}
         </Words>
         {team ? (
