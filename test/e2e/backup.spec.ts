@@ -8,6 +8,7 @@ import {
   expect,
   flip,
   launch,
+  reload,
   shown,
   test,
 } from './support/device';
@@ -100,7 +101,7 @@ test('a backup carries a family to another device, and adds nothing twice', asyn
   await expect(shown(other, /already has everything/)).toBeVisible();
   await expect(button(other, 'Restore')).toHaveCount(0);
 
-  await other.reload();
+  await reload(other);
   expect(await profileText(other, 'Sam')).toBe(sam);
 });
 
@@ -166,7 +167,7 @@ test('a bad file is refused with its reason, and changes nothing', async ({
     await chooseFile(page, content, bytes);
     await expect(page.getByRole('alert')).toContainText(reason);
   }
-  await page.reload();
+  await reload(page);
   await openBackup(page);
   await expect(shown(page, /nothing to back up/)).toBeVisible();
 });
@@ -176,7 +177,7 @@ test('a game played offline reaches another device, and so does a deletion', asy
 }) => {
   await launch(page);
   await flip(page, cloudSwitch, 'offline');
-  await page.reload();
+  await reload(page);
   await createProfile(page, 'Sam');
   await startSolo(page);
   await playToSummary(page, 1);
@@ -214,6 +215,6 @@ test('Home tells an adult while saves fail, and nothing is lost', async ({
 
   await freeSpace.evaluate(free => free());
   await expect(page.getByRole('alert')).toHaveCount(0);
-  await page.reload();
+  await reload(page);
   await expect(button(page, 'Maya')).toBeVisible();
 });

@@ -1,4 +1,12 @@
-import {button, choice, expect, launch, shown, test} from './support/device';
+import {
+  button,
+  choice,
+  expect,
+  launch,
+  reload,
+  shown,
+  test,
+} from './support/device';
 import {openQuestion} from './support/play';
 import {createProfile} from './support/profiles';
 
@@ -32,7 +40,7 @@ test.describe('on a Spanish device', () => {
     await button(page, 'Retour').tap();
     await expect(button(page, 'Nouveau profil')).toBeVisible();
 
-    await page.reload();
+    await reload(page);
     await button(page, 'Réglages').tap();
     await expect(choice(page, 'Français')).toBeChecked();
     const languages = page.getByRole('radiogroup', {name: 'Langue'});

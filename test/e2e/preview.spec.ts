@@ -1,5 +1,5 @@
 import {DEV_PORT} from './support/chromium';
-import {button, expect, test} from './support/device';
+import {button, expect, reload, test} from './support/device';
 import {playToSummary, startSolo} from './support/play';
 import {createProfile} from './support/profiles';
 
@@ -20,7 +20,7 @@ test('npm run dev serves the app in a phone frame, from an empty start to a stic
   await startSolo(phone, {figure: 'cat'});
   await playToSummary(phone, 1);
 
-  await page.reload();
+  await reload(page);
   await button(phone, 'Sam').tap();
   await button(phone, 'Stickers').tap();
   await expect(button(phone, 'Cat sticker')).toBeVisible();

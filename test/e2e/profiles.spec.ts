@@ -1,4 +1,12 @@
-import {button, choice, expect, launch, shown, test} from './support/device';
+import {
+  button,
+  choice,
+  expect,
+  launch,
+  reload,
+  shown,
+  test,
+} from './support/device';
 import {storedLines} from './support/disk';
 import {playToSummary, startSolo} from './support/play';
 import {chooseInEditor, createProfile, pickNumber} from './support/profiles';
@@ -41,7 +49,7 @@ test('check 1: a first profile appears on Home, and is there after a reload', as
   await expect
     .poll(async () => (await storedLines(page)).join())
     .toContain('Sam');
-  await page.reload();
+  await reload(page);
   await expect.poll(() => drawingOf(button(page, 'Sam'))).toEqual(chosen);
 });
 

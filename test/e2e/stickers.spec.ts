@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import {TANGRAMS, TANGRAMS_BY_CATEGORY} from '../../src/config/catalogue';
-import {button, expect, launch, shown, test} from './support/device';
+import {button, expect, launch, reload, shown, test} from './support/device';
 import {openCategory} from './support/picker';
 import {openQuestion, playToSummary, startSolo} from './support/play';
 import {createProfile} from './support/profiles';
@@ -41,7 +41,7 @@ test('a solved figure is a transparent 300×300 sticker, and turns to colour in 
   await expectStickerFrom(page, 'Add to messaging');
   await expectStickerFrom(page, 'Share');
 
-  await page.reload();
+  await reload(page);
   await button(page, 'Play solo').tap();
   await expect(button(page, /^Cat, \w+, solved$/)).toBeVisible();
   await expect(

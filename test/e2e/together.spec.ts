@@ -1,5 +1,13 @@
 import {wifiSwitch} from '../../dev/switches';
-import {button, choice, expect, flip, shown, test} from './support/device';
+import {
+  button,
+  choice,
+  expect,
+  flip,
+  reload,
+  shown,
+  test,
+} from './support/device';
 import {
   earnPieces,
   openQuestion,
@@ -202,7 +210,7 @@ test('a teacher watches a child drop out and return; with the host gone, she fin
   await teacher.close();
   await solvePuzzle(mia, 4);
   await expect(resultOf(mia, 'Mia')).toContainText('177');
-  await mia.reload();
+  await reload(mia);
   await button(mia, /^Mia/).tap();
   await button(mia, /^Stickers/).tap();
   await expect(button(mia, 'Cat sticker')).toBeVisible();

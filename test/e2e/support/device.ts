@@ -47,11 +47,41 @@ export const test = base.extend({
   },
 });
 
+/**
+ * A test can restart the app within milliseconds of an answer, which no hand
+ * can. Each read here queues behind whatever the app is writing by then.
+ */
+async function letSavesLand(page: Page): Promise<void> {
+  if (page.url() === 'about:blank') {
+    return;
+  }
+  await page.evaluate(async () => {
+    for (let round = 0; round < 8; round++) {
+      for (const {name} of await indexedDB.databases()) {
+        const opening = indexedDB.open(name!);
+        await new Promise(done => opening.addEventListener('success', done));
+        const database = opening.result;
+        const reading = database.transaction([...database.objectStoreNames]);
+        reading.objectStore(database.objectStoreNames[0]).get('');
+        await new Promise(done => reading.addEventListener('complete', done));
+        database.close();
+      }
+      await new Promise(done => setTimeout(done, 30));
+    }
+  });
+}
+
+export async function reload(page: Page): Promise<void> {
+  await letSavesLand(page);
+  await page.reload();
+}
+
 /** Starts the app. Pages of one context with different `device` names share a network. */
 export async function launch(
   page: Page,
   query: Record<string, string> = {},
 ): Promise<void> {
+  await letSavesLand(page);
   await page.goto(`/app.html?${new URLSearchParams(query)}`);
   await page.getByRole('heading').first().waitFor({timeout: 120_000});
 }
