@@ -29,7 +29,7 @@ export type AdultsRoutes = {
   AttemptDone: AttemptKey;
 };
 
-const guardedScreens: ScreensFor<AdultsRoutes> = {
+const guardedScreens = {
   Adults: AdultsScreen,
   ClassList: ClassListScreen,
   Pupils: PupilsScreen,
@@ -38,7 +38,7 @@ const guardedScreens: ScreensFor<AdultsRoutes> = {
   Activities: ActivitiesScreen,
   NewActivity: NewActivityScreen,
   ActivityResults: ResultsScreen,
-};
+} satisfies Partial<ScreensFor<AdultsRoutes>>;
 
 export const adultsScreens: ScreensFor<AdultsRoutes> = {
   ...guardedScreens,

@@ -19,6 +19,7 @@ import {rewardsScreens} from '../rewards/routes';
 import {settingsScreens} from '../settings/routes';
 import {togetherScreens} from '../together/routes';
 import type {Routes} from './navigation';
+import type {ScreensFor} from './screenTypes';
 
 const Stack = createNativeStackNavigator();
 
@@ -32,7 +33,7 @@ const SCREENS = Object.entries({
   ...adultsScreens,
   ...backupScreens,
   ...settingsScreens,
-}) as [string, ComponentType][];
+} satisfies ScreensFor<Routes>) as [string, ComponentType][];
 
 // One backdrop lies behind the whole stack, so the screens are see-through.
 const SEE_THROUGH = {
