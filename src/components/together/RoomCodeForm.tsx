@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {fromRoomCode} from '../../network/addresses';
 import type {Address} from '../../services/network';
 import {Card} from '../common/Card';
+import {CodeField} from '../common/CodeField';
 import {Pill} from '../common/Pill';
-import {TextField} from '../common/TextField';
 
 interface RoomCodeFormProps {
   /** A room has been found, and is the easier way in. */
@@ -36,17 +36,13 @@ export function RoomCodeForm({
   );
   return (
     <Card paper>
-      <TextField
+      <CodeField
         label={t('together.room.code')}
         hint={t('together.join.codeHint')}
         error={typed === refused ? error : undefined}
         value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={submit}
-        autoCapitalize="characters"
-        spellCheck={false}
-        enterKeyHint="go"
-        maxLength={40}
+        onChange={setTyped}
+        onSubmit={submit}
       />
       <Pill
         tone={quiet ? 'quiet' : 'sky'}

@@ -1,18 +1,16 @@
 import Play from 'lucide-react-native/icons/play';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {codeInLink} from '../../../classroom/activityLink';
 import {ACTIVITIES_ROW} from '../../../classroom/rows';
 import {RECENT_ACTIVITIES} from '../../../config/classroom';
-import {FONTS} from '../../../config/tokens';
 import type {ActivitySearch} from '../../../hooks/useActivitySearch';
 import {useDeviceRow} from '../../../hooks/useDeviceRow';
 import {useToday} from '../../../hooks/useToday';
 import {dayOf} from '../../../progress';
 import {Card} from '../../common/Card';
+import {CodeField} from '../../common/CodeField';
 import {Pill} from '../../common/Pill';
-import {TextField} from '../../common/TextField';
 import {Words} from '../../common/Words';
 import {Page} from '../../layout/Page';
 import {ActivityTile} from '../ActivityTile';
@@ -44,17 +42,13 @@ export function CodePage({
   return (
     <Page narrow title={t('home.activity')}>
       <Card paper>
-        <TextField
+        <CodeField
           label={t('adults.activity.field')}
           hint={t('adults.activity.fieldHint')}
           error={status === 'unknown' && typed === code ? error : undefined}
           value={typed}
-          onChangeText={setTyped}
-          onSubmitEditing={submit}
-          autoCapitalize="characters"
-          spellCheck={false}
-          enterKeyHint="go"
-          style={styles.code}
+          onChange={setTyped}
+          onSubmit={submit}
         />
         <Pill
           big
@@ -82,13 +76,3 @@ export function CodePage({
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  code: {
-    minHeight: 64,
-    fontFamily: FONTS.bold,
-    fontSize: 28,
-    letterSpacing: 2,
-    textAlign: 'center',
-  },
-});
