@@ -14,15 +14,21 @@ function pickFile(): Promise<PickedFile | undefined> {
   });
 }
 
+function download(name: string, content: Blob): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(content);
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
 /** A download stands in for the share sheet and the messaging app. */
 export function browserSharing(files: StoredFiles): Sharing {
-  async function download({path, name, mimeType}: SharedFile): Promise<void> {
-    const blob = new Blob([await files.readBytes(path)], {type: mimeType});
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(blob);
-    link.download = name;
-    link.click();
-    URL.revokeObjectURL(link.href);
+  async function share({path, name, mimeType}: SharedFile): Promise<void> {
+    download(name, new Blob([await files.readBytes(path)], {type: mimeType}));
   }
-  return {share: download, message: download, pickFile};
+  async function shareText(text: string): Promise<void> {
+    download('piecewise.txt', new Blob([text], {type: 'text/plain'}));
+  }
+  return {share, shareText, message: share, pickFile};
 }

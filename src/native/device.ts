@@ -7,7 +7,7 @@ import {keepAwake} from './keepAwake';
 import {languages} from './languages';
 import {phoneLinks} from './links';
 import {PhoneGradient} from './PhoneGradient';
-import {message, share} from './share';
+import {message, share, shareText} from './share';
 import {loadSounds} from './sound';
 import {phoneSpeech} from './speech';
 
@@ -16,7 +16,7 @@ export function phoneDevice(): DeviceServices {
   discardHandovers().catch(() => {});
   return {
     files: phoneFiles,
-    sharing: {share, message, pickFile},
+    sharing: {share, shareText, message, pickFile},
     speech: phoneSpeech(languages),
     links: phoneLinks,
     Gradient: PhoneGradient,

@@ -28,6 +28,10 @@ export async function share(file: SharedFile): Promise<void> {
   await Share.open({...(await attachment(file)), failOnCancel: false});
 }
 
+export async function shareText(text: string): Promise<void> {
+  await Share.open({message: text, failOnCancel: false});
+}
+
 /** Where texting is not set up, the share sheet offers the other chat apps. */
 export async function message(file: SharedFile, text: string): Promise<void> {
   if (await mayOpenStore()) {

@@ -34,6 +34,7 @@ export interface PickedFile {
 /** Cancelling any of these is no error. */
 export interface Sharing {
   share(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
   /** Opens the messaging app with the file attached. */
   message(file: SharedFile, text: string): Promise<void>;
   pickFile(): Promise<PickedFile | undefined>;

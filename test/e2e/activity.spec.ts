@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
 import {
   REPORTS_KEY,
   type ReceivedReport,
@@ -217,6 +218,26 @@ test('an activity that the bridge cannot fetch yet opens by itself later', async
   await expect(page.getByRole('alert')).toHaveCount(0);
   await flip(page, classroomSwitch, 'working');
   await expect(button(page, 'Sam')).toBeVisible();
+});
+
+test('a shared message opens the activity elsewhere, by its link or its code', async ({
+  page,
+}) => {
+  await launch(page, {device: 'teacher'});
+  await enterCode(page, 'J8MP-76W9');
+  await button(page, 'New profile').waitFor();
+  await button(page, 'Back').tap();
+  await openResults(page);
+  const download = page.waitForEvent('download');
+  await button(page, 'Share link').tap();
+  const message = await readFile(await (await download).path(), 'utf8');
+  const [words, link] = message.split('\n');
+
+  await launch(page, {device: 'first', link});
+  await expect(shown(page, '10 questions, numbers 1 to 12')).toBeVisible();
+  await launch(page, {device: 'second'});
+  await enterCode(page, /code (\S+)/.exec(words)![1]);
+  await expect(shown(page, 'Make your profile first')).toBeVisible();
 });
 
 test('a mistyped code is caught and can be corrected', async ({page}) => {

@@ -55,11 +55,21 @@ describe.each(PHONES)('sharing on %s', os => {
     expect([...files.keys()]).toEqual(['/Documents/local/stickers/1.png']);
   });
 
+  it('hands over text as a message, with nothing attached', async () => {
+    const {shareText, open} = await phone(os);
+    await shareText('piecewise://activity/J8MP-76W9');
+    expect(open).toHaveBeenCalledWith({
+      message: 'piecewise://activity/J8MP-76W9',
+      failOnCancel: false,
+    });
+  });
+
   it('treats cancelling as no error', async () => {
-    const {share, open, pickFile, pick} = await phone(os);
+    const {share, shareText, open, pickFile, pick} = await phone(os);
     open.mockResolvedValue({success: false});
     pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
     await expect(share(sticker)).resolves.toBeUndefined();
+    await expect(shareText('A link')).resolves.toBeUndefined();
     await expect(pickFile()).resolves.toBeUndefined();
   });
 

@@ -3,12 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {removeActivity} from '../../../classroom/activities';
 import {activityInCode} from '../../../classroom/activityCode';
-import {linkTo} from '../../../classroom/activityLink';
 import {REPORTS_ROW} from '../../../classroom/rows';
 import {useAppStore} from '../../../hooks/useAppStore';
 import {useDeviceRow} from '../../../hooks/useDeviceRow';
 import {Card} from '../../common/Card';
-import {Field} from '../../common/Field';
 import {HoldButton} from '../../common/HoldButton';
 import {Notice} from '../../common/Notice';
 import {Pill} from '../../common/Pill';
@@ -18,6 +16,7 @@ import {useScreens, type ScreenProps} from '../../layout/navigation';
 import {Page} from '../../layout/Page';
 import {ActivityHeading} from '../ActivityHeading';
 import {ResultsCard} from './ResultsCard';
+import {ShareLink} from './ShareLink';
 
 export function ResultsScreen({
   route,
@@ -55,9 +54,7 @@ export function ResultsScreen({
       {!hasCode && unsent > 0 && (
         <Notice message={t('adults.results.unsent', {count: unsent})} />
       )}
-      <Field label={t('adults.assign.link')} hint={t('adults.assign.linkHint')}>
-        <Words selectable>{linkTo(activity.id)}</Words>
-      </Field>
+      <ShareLink activity={activity} />
     </Card>
   );
   return (
