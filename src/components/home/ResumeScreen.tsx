@@ -1,10 +1,10 @@
+import {StackActions} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {findTangram} from '../../config/catalogue';
-import {SPACE} from '../../config/tokens';
 import {useProfile} from '../../hooks/useAppStore';
 import {usePlayer} from '../../hooks/usePlayer';
 import {useScreenSize} from '../../hooks/useScreenSize';
@@ -14,9 +14,14 @@ import {Words} from '../common/Words';
 import {useScreens, type ScreenProps} from '../layout/navigation';
 import {Page} from '../layout/Page';
 import {FigureArt} from '../puzzle/FigureArt';
+import {isOnNetwork} from './useStartGame';
+
+/** The height that the rest of the page takes, at the largest text size. */
+const WORDS_AND_BUTTONS = 490;
 
 export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
-  const {profileId} = route.params;
+  const {askedIds, start} = route.params;
+  const [profileId, ...others] = askedIds;
   const {t} = useTranslation();
   const screens = useScreens();
   const {height} = useScreenSize();
@@ -30,6 +35,14 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
     activityId
       ? screens.replace('ActivityGame', {activityId, profileId})
       : screens.replace('Game', {resumeFor: profileId});
+  const startNew = (): void => {
+    if (others.length > 0) {
+      screens.replace('Resume', {askedIds: others, start});
+    } else if (screens.isFocused()) {
+      screens.dispatch(StackActions.replace(start.name, start.params));
+    }
+  };
+  const newOne = isOnNetwork(start) ? 'newGame' : 'newPuzzle';
   return (
     <Page
       narrow
@@ -48,8 +61,8 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
           )}
           <Pill
             icon={Shapes}
-            label={t('home.resume.newPuzzle')}
-            onPress={() => screens.replace('Picker', {profileIds: [profileId]})}
+            label={t(`home.resume.${newOne}`)}
+            onPress={startNew}
           />
         </>
       }>
@@ -62,10 +75,16 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
             placements={tangram.targets}
             look="silhouette"
             filled={record.placed}
-            size={height * 0.34}
+            size={Math.max(
+              96,
+              Math.min(height * 0.34, height - WORDS_AND_BUTTONS),
+            )}
           />
-          <Words soft centered>
+          <Words variant="strong" centered>
             {t('home.resume.placed', {placed: record.placed.length})}
+          </Words>
+          <Words variant="caption" soft centered>
+            {t('home.resume.ifNew')}
           </Words>
         </Card>
       )}
@@ -74,5 +93,5 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {alignItems: 'center', marginVertical: 'auto', padding: SPACE.xl},
+  card: {alignItems: 'center', marginVertical: 'auto'},
 });

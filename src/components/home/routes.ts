@@ -1,12 +1,14 @@
 import type {ScreensFor} from '../layout/screenTypes';
 import {HomeScreen} from './HomeScreen';
 import {ResumeScreen} from './ResumeScreen';
+import type {GameStart} from './useStartGame';
 import {WhoPlaysScreen} from './WhoPlaysScreen';
 
 export type HomeRoutes = {
   Home: undefined;
   WhoPlays: undefined;
-  Resume: {profileId: string};
+  /** Offers each one's unfinished game in turn, before the new game starts. */
+  Resume: {askedIds: string[]; start: GameStart};
 };
 
 export const homeScreens: ScreensFor<HomeRoutes> = {

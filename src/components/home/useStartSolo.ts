@@ -1,15 +1,7 @@
-import {useAppStore} from '../../hooks/useAppStore';
-import {useScreens} from '../layout/navigation';
+import {useStartGame} from './useStartGame';
 
 /** Leads a child to the picker, or first to the game they left unfinished. */
 export function useStartSolo(): (profileId: string) => void {
-  const screens = useScreens();
-  const store = useAppStore();
-  return profileId => {
-    if (store.state.getState().hasUnfinished[profileId]) {
-      screens.navigate('Resume', {profileId});
-    } else {
-      screens.navigate('Picker', {profileIds: [profileId]});
-    }
-  };
+  const startGame = useStartGame();
+  return id => startGame({name: 'Picker', params: {profileIds: [id]}});
 }

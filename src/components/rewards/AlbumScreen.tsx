@@ -1,3 +1,4 @@
+import {CommonActions} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -8,7 +9,8 @@ import {useFigureName} from '../../hooks/useFigureName';
 import {usePlayer} from '../../hooks/usePlayer';
 import type {Sticker} from '../../types/sticker';
 import {Words} from '../common/Words';
-import {useScreens, type ScreenProps} from '../layout/navigation';
+import {useStartGame} from '../home/useStartGame';
+import type {ScreenProps} from '../layout/navigation';
 import {Page, PAGE_GUTTER} from '../layout/Page';
 import {Unready} from '../progress/Unready';
 import {TangramCat} from '../scenery/TangramCat';
@@ -23,7 +25,6 @@ interface AlbumProps {
 
 function Album({profileId, stickers}: AlbumProps): ReactElement {
   const {t} = useTranslation();
-  const screens = useScreens();
   const nameOf = useFigureName();
   const [opened, setOpened] = useState<{sticker: Sticker; figure: string}>();
   const byFigure = new Map(
@@ -34,15 +35,18 @@ function Album({profileId, stickers}: AlbumProps): ReactElement {
     undefined,
   );
   // A fresh stack, because the game's summary leads to the album again.
-  const play = (tangramId: string): void =>
-    screens.reset({
+  const startGame = useStartGame((name, params) =>
+    CommonActions.reset({
       index: 2,
       routes: [
         {name: 'Home'},
         {name: 'Stickers', params: {profileId}},
-        {name: 'Game', params: {profileIds: [profileId], tangramId}},
+        {name, params},
       ],
-    });
+    }),
+  );
+  const play = (tangramId: string): void =>
+    startGame({name: 'Game', params: {profileIds: [profileId], tangramId}});
   return (
     <>
       <View style={styles.tally}>

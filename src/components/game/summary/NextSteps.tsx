@@ -1,3 +1,4 @@
+import {StackActions} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Users from 'lucide-react-native/icons/users';
@@ -9,6 +10,7 @@ import {RADIUS, SPACE} from '../../../config/tokens';
 import {useAppStore, useStored} from '../../../hooks/useAppStore';
 import {figureAfter} from '../../../progress/nextFigure';
 import {Pill} from '../../common/Pill';
+import {useStartGame} from '../../home/useStartGame';
 import {useScreens} from '../../layout/navigation';
 
 interface NextStepsProps {
@@ -23,6 +25,7 @@ export function NextSteps({
 }: NextStepsProps): ReactElement {
   const {t} = useTranslation();
   const screens = useScreens();
+  const startGame = useStartGame(StackActions.replace);
   const store = useAppStore();
   const isShared = useStored(
     ({profiles}) => profiles.length > profileIds.length,
@@ -32,9 +35,9 @@ export function NextSteps({
     const solved = profileIds.map(
       id => players[id]?.summary.learning.solvedFigures ?? [],
     );
-    screens.replace('Game', {
-      profileIds,
-      tangramId: figureAfter(tangramId, solved).id,
+    startGame({
+      name: 'Game',
+      params: {profileIds, tangramId: figureAfter(tangramId, solved).id},
     });
   };
   // A fresh stack, so that Back never leads into the last child's screens.
@@ -67,13 +70,13 @@ export function Replay({
   tangramId,
 }: NextStepsProps): ReactElement | null {
   const {t} = useTranslation();
-  const screens = useScreens();
+  const startGame = useStartGame(StackActions.replace);
   return findTangram(tangramId) ? (
     <Pill
       tone="sun"
       icon={RotateCcw}
       label={t('game.summary.replay')}
-      onPress={() => screens.replace('Game', {profileIds, tangramId})}
+      onPress={() => startGame({name: 'Game', params: {profileIds, tangramId}})}
     />
   ) : null;
 }

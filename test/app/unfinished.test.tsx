@@ -1,0 +1,105 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {localMatch, recordOf} from '../../src/game';
+import {toRoomCode} from '../../src/network/addresses';
+import {newLocalGame} from '../../src/storage/localGames';
+import {fillBoard, idOf} from '../game/table';
+import {openRoom, ROOM} from '../network/lan';
+import {launch, wait} from './device';
+import {button, tap} from './player';
+
+beforeEach(() => jest.useFakeTimers());
+
+/** Stores games in which each of `names` has placed so many pieces. */
+const played =
+  (...games) =>
+  store => {
+    for (const {names, figure, placed} of games) {
+      const at = new Date().toISOString();
+      const ids = names.map(idOf);
+      const game = {id: idOf(figure), tangramId: figure, startedAt: at};
+      const match = localMatch(newLocalGame(store, ids, game), Date.now);
+      ids.forEach(id => fillBoard(match, id, placed));
+      ids.forEach(id => store.saveGame(recordOf(match.getState(), id, at)));
+    }
+  };
+
+const SOLVED_CAT = {names: ['Sam'], figure: 'cat', placed: 7};
+const SOLO_FOX = {names: ['Sam'], figure: 'fox', placed: 2};
+const SHARED_FOX = {...SOLO_FOX, names: ['Sam', 'Mia']};
+
+const boards = (figure, placed) =>
+  screen.queryAllByLabelText(
+    new RegExp(`^Silhouette: ${figure}\\. ${placed} `),
+  );
+const offerTo = name => screen.queryByText(`${name}, your puzzle is waiting`);
+
+describe.each([
+  ['the album', ['Sam', /^Stickers/, 'Rabbit, still to collect'], 'Rabbit'],
+  ['a past game', ['Sam', /^Cat/, 'Play this puzzle again'], 'Cat'],
+])('a puzzle started from %s', (_, way, figure) => {
+  beforeEach(async () => {
+    await launch({names: ['Sam'], prepare: played(SOLVED_CAT, SOLO_FOX)});
+    await tap(...way);
+  });
+
+  it('gives way to the unfinished one', async () => {
+    await tap('Keep going');
+    expect(boards('Fox', 2)).toHaveLength(1);
+  });
+
+  it('starts once the child has said so', async () => {
+    await tap('New puzzle');
+    expect(boards(figure, 0)).toHaveLength(1);
+  });
+});
+
+describe('a game with friends', () => {
+  const names = ['Sam', 'Mia', 'Leo', 'Kim'];
+  const split = (...pair) =>
+    tap('Play together', 'Split screen', ...pair, 'Pick a puzzle');
+
+  it('does not ask about a solo puzzle, which waits', async () => {
+    await launch({names, prepare: played(SOLO_FOX)});
+    await split('Sam', 'Mia');
+    expect(button('Surprise me')).toBeOnTheScreen();
+  });
+
+  it('offers a pair the game that they left', async () => {
+    await launch({names, prepare: played(SHARED_FOX)});
+    await split('Sam', 'Mia');
+    await tap('Keep going');
+    expect(boards('Fox', 2)).toHaveLength(2);
+  });
+
+  it('asks once for each game that it would end', async () => {
+    const other = {names: ['Leo', 'Kim'], figure: 'rabbit', placed: 1};
+    await launch({names, prepare: played(SHARED_FOX, other)});
+    await split('Sam', 'Mia');
+    await tap('New puzzle');
+    expect(button('Surprise me')).toBeOnTheScreen();
+
+    await tap('Back', 'Mia', 'Leo', 'Pick a puzzle');
+    expect(offerTo('Sam')).toBeOnTheScreen();
+    await tap('New puzzle');
+    expect(offerTo('Leo')).toBeOnTheScreen();
+    await tap('New puzzle');
+    expect(button('Surprise me')).toBeOnTheScreen();
+  });
+
+  it('asks before a room is opened', async () => {
+    await launch({names, prepare: played(SHARED_FOX)});
+    await tap('Play together', 'Host a game', 'Sam', 'Open the room');
+    await tap('New game');
+    expect(screen.getByText('Players: 1 of 6')).toBeOnTheScreen();
+  });
+
+  it('asks before a room is joined', async () => {
+    const {addDevice} = openRoom(['Noa']);
+    await launch({names, prepare: played(SHARED_FOX), addDevice});
+    await tap('Join game');
+    fireEvent.changeText(screen.getByDisplayValue(''), toRoomCode(ROOM));
+    await tap('Join with code', 'Sam', 'Join', 'New game');
+    await wait(1000);
+    expect(screen.getByText('Players: 2 of 6')).toBeOnTheScreen();
+  });
+});
