@@ -1,20 +1,16 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TANGRAMS} from '../config/catalogue';
-import {TEAM_COLORS} from '../config/teams';
 import {toRoomCode} from '../network/addresses';
 import {openDoor} from '../network/door';
 import {Host} from '../network/host';
 import type {Entrant} from '../network/lobby';
-import {derivedId} from '../utils/ids';
+import {roomTeams} from '../network/roomTeams';
 import {oneOf} from '../utils/random';
 import {useStored} from './useAppStore';
 import {useForeground} from './useForeground';
 import {useServices} from './useServices';
 import {useWifiAddress} from './useWifi';
-
-/** For children who bring no team. Six players make three pairs at most. */
-const ROOM_TEAMS = ['red', 'blue', 'green'] as const;
 
 export interface Hosting {
   host: Host;
@@ -39,11 +35,7 @@ export function useHost(entrants: readonly Entrant[]): Hosting {
         entrants,
         mode: 'race',
         tangramId: oneOf(TANGRAMS, Math.random).id,
-        teams: ROOM_TEAMS.map(key => ({
-          id: derivedId('roomTeam', key),
-          name: t(`together.teams.${key}`),
-          color: TEAM_COLORS[key],
-        })),
+        teams: roomTeams(t),
       }),
   );
   useEffect(() => () => host.close(), [host]);

@@ -1,6 +1,8 @@
 import {useCallback, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useStored} from '../../hooks/useAppStore';
 import {useStoreRead} from '../../hooks/useStoreRead';
+import {roomTeams} from '../../network/roomTeams';
 import {useScreens, type ScreenProps} from '../layout/navigation';
 import {NotLoaded} from './NotLoaded';
 import {NextSteps, Replay} from './summary/NextSteps';
@@ -10,6 +12,7 @@ import {SummaryPage} from './summary/SummaryPage';
 /** The summary of a stored game: one just played here, or one from the history. */
 export function SummaryScreen({route}: ScreenProps<'Summary'>): ReactElement {
   const {gameId, profileIds, justPlayed} = route.params;
+  const {t} = useTranslation();
   const screens = useScreens();
   const profiles = useStored(state => state.profiles);
   const teams = useStored(state => state.teams);
@@ -23,7 +26,7 @@ export function SummaryScreen({route}: ScreenProps<'Summary'>): ReactElement {
   if (records.length === 0) {
     return <NotLoaded game={sides} />;
   }
-  const outcome = storedOutcome(records, profiles, teams);
+  const outcome = storedOutcome(records, profiles, [...teams, ...roomTeams(t)]);
   const Actions = justPlayed ? NextSteps : Replay;
   return (
     <SummaryPage

@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACE, TOUCH_SIZE} from '../../config/tokens';
 import type {GameTeam} from '../../game';
 import type {LobbySeat} from '../../network/lobby';
+import {teamNameOf} from '../../network/roomTeams';
 import {RoundButton} from '../common/RoundButton';
 import {Words} from '../common/Words';
 import {Portrait} from '../profile/Portrait';
@@ -48,7 +49,7 @@ export function SeatRow({
       {team && onChangeTeam && (
         <RoundButton
           icon={ArrowLeftRight}
-          label={t('together.teams.change', {name, team: team.name})}
+          label={t('together.teams.change', {name, team: teamNameOf(t, team)})}
           onPress={() => onChangeTeam(seat)}
           style={{borderColor: team.color}}
         />

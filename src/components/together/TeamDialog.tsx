@@ -8,6 +8,7 @@ import {
   type Lobby,
   type LobbySeat,
 } from '../../network/lobby';
+import {teamNameOf} from '../../network/roomTeams';
 import {Chip} from '../common/Chip';
 import {Dialog} from '../common/Dialog';
 import {Portrait} from '../profile/Portrait';
@@ -34,7 +35,7 @@ export function TeamDialog({
         {teamsOnOffer(lobby).map(team => (
           <Chip
             key={team.id}
-            label={team.name}
+            label={teamNameOf(t, team)}
             chosen={team.id === seat.teamId}
             onPress={() => {
               onChoose(team.id);

@@ -1,8 +1,10 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SPACE, TYPE} from '../../config/tokens';
 import type {GameTeam} from '../../game';
+import {teamNameOf} from '../../network/roomTeams';
 import {useSurfaceColors} from '../common/surface';
 import {Words} from '../common/Words';
 
@@ -16,6 +18,7 @@ export function TeamName({
   team,
   variant = 'caption',
 }: TeamNameProps): ReactElement {
+  const {t} = useTranslation();
   const {text} = useSurfaceColors();
   return (
     <View style={styles.row}>
@@ -28,7 +31,7 @@ export function TeamName({
         />
       </View>
       <Words variant={variant} numberOfLines={2} style={styles.name}>
-        {team.name}
+        {teamNameOf(t, team)}
       </Words>
     </View>
   );

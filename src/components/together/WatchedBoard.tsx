@@ -11,6 +11,7 @@ import {
   type Player,
 } from '../../game';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {teamNameOf} from '../../network/roomTeams';
 import {Card} from '../common/Card';
 import {Words} from '../common/Words';
 import {Portrait} from '../profile/Portrait';
@@ -63,7 +64,7 @@ export function WatchedBoard({state, board}: WatchedBoardProps): ReactElement {
   const team = state.teams.find(({id}) => id === board.id);
   const won = state.game.winnerId === board.id;
   const placed = board.placed.length;
-  const {name} = team ?? builders[0];
+  const name = team ? teamNameOf(t, team) : builders[0].name;
 
   return (
     <Card

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, RADIUS, SPACE} from '../../../config/tokens';
+import {teamNameOf} from '../../../network/roomTeams';
 import type {Avatar} from '../../../types/profile';
 import {Card} from '../../common/Card';
 import {Words} from '../../common/Words';
@@ -40,7 +41,8 @@ export function WinnerBanner({
     who && hasWon(game, participant) ? [who] : [],
   );
   const team = teams.find(({id}) => id === game.winnerId);
-  const name = (game.mode === 'teamCoop' ? team : winners[0])?.name;
+  const name =
+    game.mode === 'teamCoop' ? team && teamNameOf(t, team) : winners[0]?.name;
   // A past game knows only the players and teams that are on this device.
   if (winners.length === 0 || name === undefined) {
     return null;

@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import {teamNameOf} from '../../../network/roomTeams';
 import {hasWon, type Outcome} from './outcome';
 
 /** The winner, the team result, or a kind word where there is neither. */
@@ -20,7 +21,7 @@ export function headlineOf(
   }
   const team = teams.find(({id}) => id === game.winnerId);
   if (team) {
-    return t('game.summary.teamWins', {team: team.name});
+    return t('game.summary.teamWins', {team: teamNameOf(t, team)});
   }
   const isOwnTeam = winners.some(({participant}) =>
     ownIds.includes(participant.profileId),
