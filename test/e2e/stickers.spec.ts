@@ -41,6 +41,12 @@ test('a solved figure is a transparent 300×300 sticker, and turns to colour in 
   await expectStickerFrom(page, 'Add to messaging');
   await expectStickerFrom(page, 'Share');
 
+  await button(page, 'Close').tap();
+  await button(page, 'Back').tap();
+  await button(page, 'Next puzzle').waitFor();
+  await button(page, 'Back').tap();
+  await expect(button(page, /^Cat, \w+, solved$/)).toBeVisible();
+
   await reload(page);
   await button(page, 'Play solo').tap();
   await expect(button(page, /^Cat, \w+, solved$/)).toBeVisible();
