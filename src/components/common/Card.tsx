@@ -5,7 +5,7 @@ import {SurfaceContext, useSurfaceColors} from './surface';
 import type {Icon} from './tones';
 import {Words} from './Words';
 
-interface CardProps extends ViewProps {
+export interface CardProps extends ViewProps {
   /** Warm paper with ink text, in place of dark glass with white text. */
   paper?: boolean;
   title?: string;

@@ -53,5 +53,6 @@ export function OneChoice<Value>({
 
 const styles = StyleSheet.create({
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
-  option: {flexGrow: 1},
+  // They grow to fill the row, so little padding keeps more of them on one.
+  option: {flexGrow: 1, paddingHorizontal: 6},
 });

@@ -18,12 +18,19 @@ import {Words} from './Words';
 
 interface DialogProps {
   title: string;
+  /** For a long list or text, which can use a tablet's width. */
+  wide?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
 /** A paper card over the screen, open for as long as it is mounted. */
-export function Dialog({title, onClose, children}: DialogProps): ReactNode {
+export function Dialog({
+  title,
+  wide,
+  onClose,
+  children,
+}: DialogProps): ReactNode {
   const {t} = useTranslation();
   const safePadding = useSafePadding();
   if (!useDialogTurn()) {
@@ -40,7 +47,7 @@ export function Dialog({title, onClose, children}: DialogProps): ReactNode {
       {/* On Android a modal lies outside the app's own gesture root. */}
       <GestureHandlerRootView style={[styles.scrim, safePadding]}>
         <KeyboardAvoidingView behavior="padding" style={styles.middle}>
-          <Card paper style={styles.card}>
+          <Card paper style={[styles.card, wide && styles.wide]}>
             <View style={styles.heading}>
               <Words variant="title" role="heading" style={styles.title}>
                 {title}
@@ -72,13 +79,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   card: {width: '100%', maxWidth: 440, flexShrink: 1, padding: 0, gap: 0},
+  wide: {maxWidth: 720},
   heading: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACE.sm,
     padding: SPACE.lg,
     paddingBottom: 0,
   },
-  title: {flex: 1},
+  title: {flex: 1, alignSelf: 'center'},
   body: {padding: SPACE.lg, paddingTop: SPACE.md, gap: SPACE.md},
 });

@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
     borderRadius: 28,
     borderWidth: 2,
     borderBottomWidth: 4,

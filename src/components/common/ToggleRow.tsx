@@ -15,6 +15,8 @@ interface ToggleRowProps {
   onChange(value: boolean): void;
 }
 
+const ICON_SIZE = 24;
+
 /** A switch whose whole row is the target. */
 export function ToggleRow({
   label,
@@ -31,28 +33,32 @@ export function ToggleRow({
       label={label}
       accessibilityHint={hint}
       onPress={() => onChange(!value)}
-      style={styles.row}>
-      {Glyph && <Glyph size={24} color={soft} strokeWidth={2.25} />}
-      <View style={styles.words}>
-        <Words variant="strong">{label}</Words>
-        {hint !== undefined && (
-          <Words variant="caption" soft>
-            {hint}
-          </Words>
-        )}
-      </View>
-      <View style={[styles.track, value && styles.on]}>
-        <View style={styles.knob}>
-          {value && <Check size={16} color={COLORS.leaf} strokeWidth={3.5} />}
+      style={styles.toggle}>
+      <View style={styles.row}>
+        {Glyph && <Glyph size={ICON_SIZE} color={soft} strokeWidth={2.25} />}
+        <Words variant="strong" style={styles.label}>
+          {label}
+        </Words>
+        <View style={[styles.track, value && styles.on]}>
+          <View style={styles.knob}>
+            {value && <Check size={16} color={COLORS.leaf} strokeWidth={3.5} />}
+          </View>
         </View>
       </View>
+      {hint !== undefined && (
+        <Words variant="caption" soft style={Glyph && styles.underLabel}>
+          {hint}
+        </Words>
+      )}
     </Springy>
   );
 }
 
 const styles = StyleSheet.create({
+  toggle: {justifyContent: 'center'},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACE.md},
-  words: {flex: 1, gap: 2},
+  label: {flex: 1},
+  underLabel: {marginLeft: ICON_SIZE + SPACE.md},
   track: {width: 56, padding: 3, borderRadius: 16, backgroundColor: '#8A83A8'},
   on: {backgroundColor: '#1B9E68', alignItems: 'flex-end'},
   knob: {

@@ -12,6 +12,8 @@ import {useScreens} from './navigation';
 
 export const PAGE_GUTTER = SPACE.lg;
 export const PAGE_MAX_WIDTH = 1120;
+/** One column of cards on a tablet. */
+export const READABLE_WIDTH = 608;
 
 interface PageProps {
   title: string;
@@ -23,6 +25,8 @@ interface PageProps {
   footer?: ReactNode;
   /** One readable column, even on a tablet. */
   narrow?: boolean;
+  /** Content that does not fill the screen stands in its middle. */
+  centered?: boolean;
   /** For content that brings its own list: no scrolling and no gutter. */
   fixed?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -41,6 +45,7 @@ export function Page({
   actions,
   footer,
   narrow,
+  centered,
   fixed,
   scrollRef,
   onBack,
@@ -77,7 +82,11 @@ export function Page({
             // So that a keyboard can scroll a page with nothing to press.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content]}>
+            contentContainerStyle={[
+              column,
+              styles.content,
+              centered && styles.centered,
+            ]}>
             {children}
           </ScrollView>
         )}
@@ -90,7 +99,8 @@ export function Page({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   column: {width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center'},
-  narrow: {maxWidth: 640},
+  narrow: {maxWidth: READABLE_WIDTH + 2 * PAGE_GUTTER},
+  centered: {justifyContent: 'center'},
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
