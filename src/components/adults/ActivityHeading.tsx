@@ -4,15 +4,16 @@ import {StyleSheet, View} from 'react-native';
 import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import type {Activity} from '../../services/classroom';
 import type {Skill} from '../../types/profile';
+import {SKILL_COLORS, SkillSign} from '../common/SkillSign';
 import {Words} from '../common/Words';
 import {activityScope} from './wording';
 
 /** A small sum, because × on its own looks like a button that closes something. */
-const EMBLEMS: Record<Skill, {fill: string; operands: number[]}> = {
-  add: {fill: COLORS.mint, operands: [3, 4]},
-  sub: {fill: COLORS.sky, operands: [7, 2]},
-  mul: {fill: COLORS.coral, operands: [2, 3]},
-  div: {fill: COLORS.lilac, operands: [8, 2]},
+const OPERANDS: Record<Skill, number[]> = {
+  add: [3, 4],
+  sub: [7, 2],
+  mul: [2, 3],
+  div: [8, 2],
 };
 
 interface ActivityHeadingProps {
@@ -28,13 +29,19 @@ export function ActivityHeading({
 }: ActivityHeadingProps): ReactElement {
   const {t} = useTranslation();
   const {skill} = activity;
-  const {fill, operands} = EMBLEMS[skill];
+  const [before, after] = OPERANDS[skill].map(operand => (
+    <Words variant="heading" color={COLORS.ink} allowFontScaling={false}>
+      {operand}
+    </Words>
+  ));
   return (
     <View style={styles.row}>
-      <View aria-hidden style={[styles.emblem, {backgroundColor: fill}]}>
-        <Words variant="heading" color={COLORS.ink} allowFontScaling={false}>
-          {operands.join(t(`common.signs.${skill}`))}
-        </Words>
+      <View
+        aria-hidden
+        style={[styles.emblem, {backgroundColor: SKILL_COLORS[skill]}]}>
+        {before}
+        <SkillSign skill={skill} size={15} />
+        {after}
       </View>
       <View style={styles.words}>
         <Words variant="heading">{t(`common.skills.${skill}`)}</Words>
@@ -51,6 +58,7 @@ const styles = StyleSheet.create({
     width: 52,
     height: 52,
     borderRadius: RADIUS.md,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
   },

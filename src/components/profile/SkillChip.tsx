@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Skill} from '../../types/profile';
 import {Chip} from '../common/Chip';
+import {SkillSign} from '../common/SkillSign';
 import {Words} from '../common/Words';
 
 interface SkillChipProps {
@@ -18,9 +19,7 @@ export function SkillChip({skill, ...chip}: SkillChipProps): ReactElement {
   const label = t(`common.skills.${skill}`);
   return (
     <Chip {...chip} label={label} style={styles.skill}>
-      <Words variant="title" style={styles.sign}>
-        {t(`common.signs.${skill}`)}
-      </Words>
+      <SkillSign skill={skill} size={26} />
       <Words variant="caption">{label}</Words>
     </Chip>
   );
@@ -31,7 +30,6 @@ const styles = StyleSheet.create({
     flexBasis: '40%',
     flexGrow: 1,
     paddingHorizontal: 0,
-    paddingBottom: 6,
+    paddingVertical: 6,
   },
-  sign: {fontSize: 30, lineHeight: 32},
 });

@@ -4,16 +4,17 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {SPACE} from '../../config/tokens';
-import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {useMeasuredWidth} from '../../hooks/useMeasuredWidth';
 import {factGrid, fullestGrid, GRID_NUMBERS} from '../../progress';
 import {MASTERIES, type QuestionMemory} from '../../questions';
 import {type Skill, SKILLS} from '../../types/profile';
 import {Card} from '../common/Card';
 import {Chip} from '../common/Chip';
+import {SkillSign} from '../common/SkillSign';
 import {Words} from '../common/Words';
-import {signStyle} from '../teaching/mathStyle';
 import {Numeral} from '../teaching/Numeral';
 import {FactGridRow} from './FactGridRow';
+import {gridMetrics} from './gridMetrics';
 import {MASTERY_LOOKS} from './masteryLooks';
 
 interface FactGridCardProps {
@@ -21,8 +22,6 @@ interface FactGridCardProps {
   /** The player's own. The grid opens on one of them. */
   skills: readonly Skill[];
 }
-
-const COLUMNS = GRID_NUMBERS.length + 1;
 
 function Legend(): ReactElement {
   const {t} = useTranslation();
@@ -51,9 +50,8 @@ export function FactGridCard({
 }: FactGridCardProps): ReactElement {
   const {t} = useTranslation();
   const [skill, setSkill] = useState(() => fullestGrid(memory, skills));
-  const [size, measure] = useMeasuredSize();
-  // Whole, because a phone cuts an Svg's size down to whole points.
-  const side = Math.floor((size?.width ?? 0) / COLUMNS);
+  const [room, measure] = useMeasuredWidth();
+  const metrics = gridMetrics(room);
   return (
     <Card paper icon={Grid3x3} title={t('progress.grid.title')}>
       <View
@@ -67,34 +65,31 @@ export function FactGridCard({
             chosen={each === skill}
             onPress={() => setSkill(each)}
             style={styles.skill}>
-            <Words
-              variant="hero"
-              allowFontScaling={false}
-              style={signStyle(28)}>
-              {t(`common.signs.${each}`)}
-            </Words>
+            <SkillSign skill={each} size={24} />
           </Chip>
         ))}
       </View>
-      <View onLayout={measure} style={styles.grid}>
-        {size && (
-          <>
-            <Svg aria-hidden width={side * COLUMNS} height={side}>
-              {GRID_NUMBERS.map(number => (
-                <Numeral
-                  key={number}
-                  x={(number + 0.5) * side}
-                  y={side / 2}
-                  size={side * 0.56}>
-                  {number}
-                </Numeral>
+      <View style={styles.bleed}>
+        <View onLayout={measure} style={styles.grid}>
+          {room > 0 && (
+            <>
+              <Svg aria-hidden width={metrics.width} height={metrics.side}>
+                {GRID_NUMBERS.map(number => (
+                  <Numeral
+                    key={number}
+                    x={metrics.middleOf(number)}
+                    y={metrics.side / 2}
+                    size={metrics.fontSizeOf(number)}>
+                    {number}
+                  </Numeral>
+                ))}
+              </Svg>
+              {factGrid(memory, skill).map((cells, row) => (
+                <FactGridRow key={row} cells={cells} metrics={metrics} />
               ))}
-            </Svg>
-            {factGrid(memory, skill).map((cells, row) => (
-              <FactGridRow key={row} cells={cells} side={side} />
-            ))}
-          </>
-        )}
+            </>
+          )}
+        </View>
       </View>
       <Legend />
       <Words variant="caption" soft>
@@ -107,7 +102,9 @@ export function FactGridCard({
 const styles = StyleSheet.create({
   skills: {flexDirection: 'row', gap: SPACE.sm},
   skill: {flex: 1},
-  grid: {width: '100%', aspectRatio: 1, alignItems: 'center'},
+  // Into the card's padding, since every point goes to the size of the numbers.
+  bleed: {marginLeft: -14, marginRight: -12},
+  grid: {width: '100%', aspectRatio: 0.98, alignItems: 'center'},
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

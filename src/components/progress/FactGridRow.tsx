@@ -6,20 +6,23 @@ import {writtenStep} from '../../i18n/mathWords';
 import type {FactCell} from '../../progress';
 import {MASTERIES, resultOf} from '../../questions';
 import {Numeral} from '../teaching/Numeral';
+import type {GridMetrics} from './gridMetrics';
 import {MASTERY_LOOKS} from './masteryLooks';
 
 interface FactGridRowProps {
   cells: readonly FactCell[];
-  /** The side of a cell. The first one of the row holds its number. */
-  side: number;
+  metrics: GridMetrics;
 }
 
-export function FactGridRow({cells, side}: FactGridRowProps): ReactElement {
+export function FactGridRow({
+  cells,
+  metrics: {width, side, middleOf, fontSizeOf},
+}: FactGridRowProps): ReactElement {
   const {t} = useTranslation();
   const {skill, operandB} = cells[0].fact;
   const placed = cells.map((cell, column) => ({
     ...cell,
-    x: (column + 1.5) * side,
+    x: middleOf(column + 1),
   }));
   const groups = MASTERIES.map(mastery => ({
     mastery,
@@ -40,11 +43,8 @@ export function FactGridRow({cells, side}: FactGridRowProps): ReactElement {
         t(`progress.grid.row.${skill}`, {number: operandB}),
         ...sentences,
       ].join(' ')}>
-      <Svg
-        width={side * (cells.length + 1)}
-        height={side}
-        strokeLinejoin="round">
-        <Numeral x={middle - 2} y={middle} size={side * 0.56}>
+      <Svg width={width} height={side} strokeLinejoin="round">
+        <Numeral x={middleOf(0)} y={middle} size={fontSizeOf(operandB)}>
           {operandB}
         </Numeral>
         {groups.map(({mastery, members}) => {
@@ -52,7 +52,7 @@ export function FactGridRow({cells, side}: FactGridRowProps): ReactElement {
           return (
             <Path
               key={mastery}
-              d={members.map(({x}) => shape(x, middle, middle - 1.25)).join('')}
+              d={members.map(({x}) => shape(x, middle, middle - 1)).join('')}
               fill={fill}
               stroke={stroke}
             />
@@ -65,7 +65,7 @@ export function FactGridRow({cells, side}: FactGridRowProps): ReactElement {
               key={x}
               x={x}
               y={middle}
-              size={side * (whole < 100 ? 0.53 : 0.47)}
+              size={fontSizeOf(whole)}
               color={MASTERY_LOOKS[mastery].ink}>
               {whole}
             </Numeral>

@@ -1,25 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {COLORS, RADIUS, SPACE} from '../../config/tokens';
+import {RADIUS, SPACE} from '../../config/tokens';
 import {useFormats} from '../../hooks/useFormats';
 import type {SkillAccuracy} from '../../progress';
-import type {Skill} from '../../types/profile';
+import {SKILL_COLORS, SkillSign} from '../common/SkillSign';
 import {Words} from '../common/Words';
-import {signStyle} from '../teaching/mathStyle';
 import {BARS_HEIGHT, GameBars} from './GameBars';
 
 interface SkillChartProps extends SkillAccuracy {
   /** Undefined until it has been measured. */
   width?: number;
 }
-
-const SKILL_COLORS: Record<Skill, string> = {
-  add: COLORS.sky,
-  sub: COLORS.sun,
-  mul: COLORS.lilac,
-  div: COLORS.mint,
-};
 
 export function SkillChart({
   skill,
@@ -47,9 +39,7 @@ export function SkillChart({
       })}>
       <View style={styles.heading}>
         <View style={[styles.sign, {backgroundColor: SKILL_COLORS[skill]}]}>
-          <Words variant="title" style={signStyle(22)} allowFontScaling={false}>
-            {t(`common.signs.${skill}`)}
-          </Words>
+          <SkillSign skill={skill} size={22} />
         </View>
         <View style={styles.name}>
           <Words variant="strong">{name}</Words>
