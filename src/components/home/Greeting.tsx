@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../../config/tokens';
 import {useScreenSize} from '../../hooks/useScreenSize';
@@ -10,18 +9,19 @@ import {TangramCat} from '../scenery/TangramCat';
 /** Below this height the cat shrinks, to leave room for the players. */
 const TALL_SCREEN = 740;
 
-export function Greeting(): ReactElement {
-  const {t} = useTranslation();
+interface GreetingProps {
+  words: string;
+}
+
+export function Greeting({words}: GreetingProps): ReactElement {
   const {height, tablet} = useScreenSize();
+  const [small, large] = tablet ? [180, 260] : [116, 164];
   return (
     <View style={[styles.greeting, tablet && styles.stacked]}>
-      <TangramCat
-        pose="greet"
-        size={tablet ? 260 : height < TALL_SCREEN ? 116 : 164}
-      />
+      <TangramCat pose="greet" size={height < TALL_SCREEN ? small : large} />
       <Card paper style={styles.bubble}>
         <Words variant="heading" centered={tablet}>
-          {t('home.tagline')}
+          {words}
         </Words>
       </Card>
     </View>

@@ -18,7 +18,8 @@ import {RoundButton} from '../common/RoundButton';
 import {Words} from '../common/Words';
 import {useScreens} from '../layout/navigation';
 import {PAGE_GUTTER} from '../layout/Page';
-import {FAMILY_SIZE, ProfileGrid} from '../profile/ProfileGrid';
+import {areFewPlayers} from '../profile/fitPlayers';
+import {ProfileGrid} from '../profile/ProfileGrid';
 import {Greeting} from './Greeting';
 import {PlayButtons} from './PlayButtons';
 import {Wordmark} from './Wordmark';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactElement {
   useScene();
 
   const beside = tablet && landscape && profiles.length > 0;
+  const greeting = <Greeting words={t('home.tagline')} />;
   const newProfile = {
     icon: Plus,
     label: t('home.newProfile'),
@@ -67,8 +69,8 @@ export function HomeScreen(): ReactElement {
               <Pill big tone="sun" {...newProfile} />
             </EmptyState>
           ) : (
-            <>
-              {!beside && profiles.length <= FAMILY_SIZE && <Greeting />}
+            <View style={[styles.players, profiles.length <= 2 && styles.pair]}>
+              {!beside && areFewPlayers(profiles.length, tablet) && greeting}
               <View style={styles.row}>
                 <Words variant="title" role="heading" style={styles.grow}>
                   {t('home.players')}
@@ -81,11 +83,11 @@ export function HomeScreen(): ReactElement {
                   screens.navigate('ProfileDetail', {profileId: id})
                 }
               />
-            </>
+            </View>
           )}
         </ScrollView>
         <View style={beside && styles.side}>
-          {beside && <Greeting />}
+          {beside && greeting}
           <PlayButtons profiles={profiles} />
         </View>
       </View>
@@ -101,6 +103,9 @@ const styles = StyleSheet.create({
   bar: {paddingHorizontal: PAGE_GUTTER, paddingVertical: SPACE.sm},
   beside: {flexDirection: 'row'},
   side: {width: 400, justifyContent: 'center', paddingBottom: SPACE.xl},
+  players: {gap: SPACE.md},
+  // As wide as two tiles, so that the heading stays with them.
+  pair: {width: '100%', maxWidth: 488, alignSelf: 'center'},
   content: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -17,6 +17,16 @@ interface ProfileTileProps {
   onPress(profile: Profile): void;
 }
 
+const MEDIUM_TILE = 130;
+const LARGE_TILE = 200;
+
+function nameSize(width: number): 'strong' | 'heading' | 'title' {
+  if (width > LARGE_TILE) {
+    return 'title';
+  }
+  return width > MEDIUM_TILE ? 'heading' : 'strong';
+}
+
 export const ProfileTile = memo(function Tile({
   profile,
   width,
@@ -36,11 +46,11 @@ export const ProfileTile = memo(function Tile({
       style={[styles.tile, face, {width}]}>
       <Portrait
         avatar={profile.avatar}
-        size={Math.min(128, Math.round(width * 0.6))}
+        size={Math.round(width * (width > LARGE_TILE ? 0.7 : 0.6))}
       />
       <SnugWords
         room={width - SPACE.md}
-        variant={width > 130 ? 'heading' : 'strong'}
+        variant={nameSize(width)}
         color={ink}
         centered
         style={styles.name}>

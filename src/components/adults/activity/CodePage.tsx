@@ -6,9 +6,10 @@ import {ACTIVITIES_ROW} from '../../../classroom/rows';
 import {RECENT_ACTIVITIES} from '../../../config/classroom';
 import type {ActivitySearch} from '../../../hooks/useActivitySearch';
 import {useDeviceRow} from '../../../hooks/useDeviceRow';
+import {useScreenSize} from '../../../hooks/useScreenSize';
 import {useToday} from '../../../hooks/useToday';
 import {dayOf} from '../../../progress';
-import {Card} from '../../common/Card';
+import {CatCard} from '../../common/CatCard';
 import {CodeField} from '../../common/CodeField';
 import {Pill} from '../../common/Pill';
 import {Words} from '../../common/Words';
@@ -28,6 +29,7 @@ export function CodePage({
   onSubmit,
 }: CodePageProps): ReactElement {
   const {t} = useTranslation();
+  const {tablet} = useScreenSize();
   const today = useToday();
   const [typed, setTyped] = useState(code ?? '');
   useEffect(() => setTyped(code ?? ''), [code]);
@@ -40,8 +42,8 @@ export function CodePage({
     typed.trim() ? 'adults.activity.unknown' : 'adults.activity.empty',
   );
   return (
-    <Page narrow title={t('home.activity')}>
-      <Card paper>
+    <Page narrow centered={tablet} title={t('home.activity')}>
+      <CatCard paper>
         <CodeField
           label={t('adults.activity.field')}
           hint={t('adults.activity.fieldHint')}
@@ -60,7 +62,7 @@ export function CodePage({
           disabled={looking}
           onPress={submit}
         />
-      </Card>
+      </CatCard>
       {recent.length > 0 && (
         <Words variant="heading" role="heading">
           {t('adults.activity.recent')}

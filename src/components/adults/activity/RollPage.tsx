@@ -7,13 +7,16 @@ import {COLORS} from '../../../config/tokens';
 import {useAppStore} from '../../../hooks/useAppStore';
 import {useAttempts} from '../../../hooks/useAttempts';
 import {useProfilesByName} from '../../../hooks/useProfilesByName';
+import {useScreenSize} from '../../../hooks/useScreenSize';
 import type {Activity} from '../../../services/classroom';
 import type {Profile} from '../../../types/profile';
 import {Card} from '../../common/Card';
+import {CatCard} from '../../common/CatCard';
 import {EmptyState} from '../../common/EmptyState';
 import {Pill} from '../../common/Pill';
 import {useScreens} from '../../layout/navigation';
 import {Page} from '../../layout/Page';
+import {areFewPlayers} from '../../profile/fitPlayers';
 import {ProfileGrid} from '../../profile/ProfileGrid';
 import type {Tag} from '../../profile/TileTag';
 import {Unready} from '../../progress/Unready';
@@ -34,6 +37,9 @@ export function RollPage({activity}: RollPageProps): ReactElement {
   const profiles = useProfilesByName();
   const read = useAttempts(activity.id);
   const attempts = read.value;
+  const {tablet} = useScreenSize();
+  const few = profiles.length > 0 && areFewPlayers(profiles.length, tablet);
+  const Banner = few ? CatCard : Card;
 
   const progressOf = useCallback(
     ({id}: Profile): Tag[] => {
@@ -55,10 +61,13 @@ export function RollPage({activity}: RollPageProps): ReactElement {
   };
 
   return (
-    <Page title={t('home.whoPlays')}>
-      <Card paper>
+    <Page
+      centered={few}
+      narrow={profiles.length === 0}
+      title={t('home.whoPlays')}>
+      <Banner paper>
         <ActivityHeading activity={activity} />
-      </Card>
+      </Banner>
       <Unready read={read} failure={t('common.unreadable.title')} />
       {attempts && (
         <ProfileGrid profiles={profiles} tagsOf={progressOf} onPress={start} />

@@ -8,6 +8,7 @@ export async function start(guide: Guide): Promise<void> {
   const dialog = page.getByRole('dialog');
   await guide.stop('home empty', button(page, 'New profile'));
   await tap(page, 'New profile');
+  await button(page, 'New team').waitFor();
   await guide.longStop('editor', heading(page, 'New profile'));
   await chooseInEditor(page, {range: [30, 20]});
   await tap(page, 'Save');
@@ -34,7 +35,9 @@ export async function progress(guide: Guide): Promise<void> {
   const page = await guide.open({sample: 'family'});
   const dialog = page.getByRole('dialog');
   await guide.stop('home', button(page, 'Play solo'));
-  await tap(page, 'Sam');
+  await tap(page, 'Play solo');
+  await guide.stop('who plays', shown(page, 'Tap your picture!'));
+  await tap(page, 'Back', 'Sam');
   const pastGame = button(page, /, solved\. /).first();
   await pastGame.waitFor();
   await guide.longStop('profile', button(page, 'Edit'));
