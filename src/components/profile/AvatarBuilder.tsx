@@ -25,6 +25,9 @@ const TABS: [keyof Avatar, Icon][] = [
   ['accessory', Crown],
 ];
 
+/** Past this, five labels run into each other on a small phone. */
+const TAB_TEXT_SCALE = 1.1;
+
 interface AvatarBuilderProps {
   avatar: Avatar;
   onChange(change: {avatar: Avatar}): void;
@@ -64,7 +67,11 @@ export const AvatarBuilder = memo(function Builder({
               onPress={() => setOpenPart(part)}
               style={[styles.tab, open && styles.openTab]}>
               <Glyph size={20} color={color} strokeWidth={2.25} />
-              <Words variant="caption" color={color} numberOfLines={1}>
+              <Words
+                variant="caption"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={TAB_TEXT_SCALE}>
                 {label}
               </Words>
             </Springy>

@@ -21,7 +21,7 @@ import {FaultsContext, useFaultFinder} from '../common/faults';
 import {Pill} from '../common/Pill';
 import {TextField} from '../common/TextField';
 import {Words} from '../common/Words';
-import {Columns} from '../layout/Columns';
+import {Columns, useTwoColumns} from '../layout/Columns';
 import {useScreens, type ScreenProps} from '../layout/navigation';
 import {Page} from '../layout/Page';
 import {UnsavedGuard} from '../layout/UnsavedGuard';
@@ -41,6 +41,7 @@ export function ProfileEditorScreen({
   const store = useAppStore();
   const gate = useGate();
   const locked = useAdultLock();
+  const beside = useTwoColumns();
   const {faults, scrollRef, showFirstFault} = useFaultFinder();
   const stored = useProfile(route.params?.profileId);
   const [opened] = useState(
@@ -90,24 +91,27 @@ export function ProfileEditorScreen({
     setStage('done');
   };
 
-  const childsPart = (
-    <>
-      <Card paper>
-        <TextField
-          label={t('profile.name')}
-          hint={t('profile.nameHint')}
-          error={
-            stage === 'refused' || cleanName(form.name) ? nameError : undefined
-          }
-          value={form.name}
-          onChangeText={name => change({name})}
-          autoCapitalize="words"
-          enterKeyHint="done"
-        />
-        <AvatarBuilder avatar={form.avatar} onChange={change} />
-      </Card>
-      {whole && <SceneChooser scene={form.scene} onChange={change} />}
-    </>
+  const identity = (
+    <Card paper>
+      <TextField
+        label={t('profile.name')}
+        hint={t('profile.nameHint')}
+        error={
+          stage === 'refused' || cleanName(form.name) ? nameError : undefined
+        }
+        value={form.name}
+        onChangeText={name => change({name})}
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <AvatarBuilder avatar={form.avatar} onChange={change} />
+    </Card>
+  );
+  const scenes = <SceneChooser scene={form.scene} onChange={change} />;
+  const help = (
+    <Card paper icon={LifeBuoy} title={t('profile.help.title')}>
+      <HelpFields support={form} onChange={changeAsAdult} />
+    </Card>
   );
   const adultsPart = locked ? (
     <Card paper icon={Lock} title={t('profile.level.title')}>
@@ -122,9 +126,7 @@ export function ProfileEditorScreen({
       <Card paper icon={Calculator} title={t('profile.level.title')}>
         <LevelFields level={form} onChange={changeAsAdult} />
       </Card>
-      <Card paper icon={LifeBuoy} title={t('profile.help.title')}>
-        <HelpFields support={form} onChange={changeAsAdult} />
-      </Card>
+      {!beside && help}
       <Card paper>
         <TeamField
           teamId={form.teamId}
@@ -149,11 +151,23 @@ export function ProfileEditorScreen({
         />
       }>
       <FaultsContext value={faults}>
+        {/* The scenes and the help go wherever they even the columns out. */}
         <Columns
-          first={childsPart}
+          first={
+            <>
+              {identity}
+              {whole && !locked && (
+                <>
+                  {scenes}
+                  {beside && help}
+                </>
+              )}
+            </>
+          }
           second={
             whole && (
               <>
+                {locked && scenes}
                 {adultsPart}
                 {route.params && (
                   <DeleteProfile name={opened.name} onConfirm={remove} />
