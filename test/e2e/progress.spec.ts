@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {button, choice, expect, launch, shown, test} from './support/device';
+import {refuse} from './support/disk';
 import {
   answerWrongly,
   earnPieces,
@@ -171,4 +172,14 @@ test('a long history comes a page at a time, and passes axe', async ({
   await expect(
     shown(page, `${points.toLocaleString('en')} points`),
   ).toBeVisible();
+});
+
+test('a profile that cannot be read shows no icon without its figure', async ({
+  page,
+}) => {
+  await launch(page, {sample: 'family'});
+  await page.evaluate(refuse, 'get' as const);
+  await button(page, 'Leo').tap();
+  await expect(button(page, 'Try again')).toBeVisible();
+  await expect(page.getByRole('listitem')).toHaveText([/^[\d,]+ points$/]);
 });

@@ -1,16 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {COLORS, RADIUS, SPACE} from '../../config/tokens';
+import {SPACE} from '../../config/tokens';
 import type {BadgeStanding} from '../../progress';
-import {useSurfaceColors} from '../common/surface';
+import {Meter} from '../common/Meter';
 import {Words} from '../common/Words';
 import {BadgeMedal} from './BadgeMedal';
 
 /** A badge, what it is for, and how far along it is if not yet earned. */
 export function BadgeRow({badge, earned, count}: BadgeStanding): ReactElement {
   const {t} = useTranslation();
-  const {soft} = useSurfaceColors();
   const {id, measure, target} = badge;
   const name = t(`progress.badges.names.${id}`);
   const task = t(`progress.badges.tasks.${measure}`, {count: target});
@@ -27,11 +26,7 @@ export function BadgeRow({badge, earned, count}: BadgeStanding): ReactElement {
         </Words>
         {!earned && (
           <View style={styles.progress}>
-            <View style={[styles.track, {borderColor: soft}]}>
-              <View
-                style={[styles.filled, {width: `${(100 * count) / target}%`}]}
-              />
-            </View>
+            <Meter share={count / target} style={styles.meter} />
             <Words variant="caption" soft>
               {t('progress.outOf', {done: count, total: target})}
             </Words>
@@ -46,12 +41,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACE.md},
   words: {flex: 1, gap: 2},
   progress: {flexDirection: 'row', alignItems: 'center', gap: SPACE.sm},
-  track: {
-    flex: 1,
-    height: 10,
-    borderWidth: 1,
-    borderRadius: RADIUS.pill,
-    overflow: 'hidden',
-  },
-  filled: {height: '100%', backgroundColor: COLORS.mint},
+  meter: {flex: 1},
 });

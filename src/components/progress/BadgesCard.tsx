@@ -60,11 +60,16 @@ export function BadgesCard({summary}: BadgesCardProps): ReactElement {
       />
       {showsAll && (
         <Dialog
+          wide
           title={t('progress.badges.title')}
           onClose={() => setShowsAll(false)}>
-          {[...earned, ...waiting].map(standing => (
-            <BadgeRow key={standing.badge.id} {...standing} />
-          ))}
+          <View style={styles.all}>
+            {[...earned, ...waiting].map(standing => (
+              <View key={standing.badge.id} style={styles.entry}>
+                <BadgeRow {...standing} />
+              </View>
+            ))}
+          </View>
           <Pill label={t('common.done')} onPress={() => setShowsAll(false)} />
         </Dialog>
       )}
@@ -75,5 +80,12 @@ export function BadgesCard({summary}: BadgesCardProps): ReactElement {
 const styles = StyleSheet.create({
   shelf: {flexDirection: 'row', gap: SPACE.xs},
   place: {flex: 1, alignItems: 'center', gap: SPACE.xs},
+  all: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACE.md,
+    columnGap: SPACE.xl,
+  },
+  entry: {flexBasis: 250, flexGrow: 1},
   next: {gap: SPACE.xs},
 });

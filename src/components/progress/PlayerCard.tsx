@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, SPACE} from '../../config/tokens';
 import {useScreenSize} from '../../hooks/useScreenSize';
+import type {Loaded} from '../../hooks/useStoreRead';
 import type {OpenPlayer} from '../../storage';
 import type {Profile} from '../../types/profile';
 import {Card} from '../common/Card';
@@ -20,9 +21,10 @@ import {GoalMeter} from './GoalMeter';
 
 interface PlayerCardProps {
   profile: Profile;
-  /** Undefined until it has been read. */
-  player?: OpenPlayer;
+  player: Loaded<OpenPlayer | undefined>;
 }
+
+const DISC_SIZE = 30;
 
 export function PlayerCard({profile, player}: PlayerCardProps): ReactElement {
   const {t} = useTranslation();
@@ -36,31 +38,37 @@ export function PlayerCard({profile, player}: PlayerCardProps): ReactElement {
       name: 'solved',
       Glyph: Shapes,
       color: COLORS.mint,
-      count: player?.summary.totals.solved,
+      count: player.value?.summary.totals.solved,
     },
     {
       name: 'stickers',
       Glyph: Sticker,
       color: COLORS.lilac,
-      count: player?.stickers.length,
+      count: player.value?.stickers.length,
     },
   ] as const;
+  // A total that is on its way keeps its place, so that the others do not jump.
+  const shown = totals.filter(
+    ({count}) => count !== undefined || player.status === 'loading',
+  );
   return (
     <Card>
       <View style={styles.player}>
         <Portrait avatar={profile.avatar} size={landscape ? 140 : 104} />
-        <View style={styles.totals}>
-          {totals.map(({name, Glyph, color, count}) => (
-            <View key={name} style={styles.total}>
-              <View style={[styles.disc, {backgroundColor: color}]}>
-                <Glyph size={18} color={COLORS.ink} strokeWidth={2.5} />
-              </View>
+        <View role="list" style={styles.totals}>
+          {shown.map(({name, Glyph, color, count}) => (
+            <View key={name} role="listitem" style={styles.total}>
               {count !== undefined && (
-                <Words
-                  variant={landscape ? 'title' : 'heading'}
-                  style={styles.count}>
-                  {t(`progress.totals.${name}`, {count})}
-                </Words>
+                <>
+                  <View style={[styles.disc, {backgroundColor: color}]}>
+                    <Glyph size={18} color={COLORS.ink} strokeWidth={2.5} />
+                  </View>
+                  <Words
+                    variant={landscape ? 'title' : 'heading'}
+                    style={styles.count}>
+                    {t(`progress.totals.${name}`, {count})}
+                  </Words>
+                </>
               )}
             </View>
           ))}
@@ -96,11 +104,16 @@ export function PlayerCard({profile, player}: PlayerCardProps): ReactElement {
 const styles = StyleSheet.create({
   player: {flexDirection: 'row', alignItems: 'center', gap: SPACE.lg},
   totals: {flex: 1, gap: SPACE.sm},
-  total: {flexDirection: 'row', alignItems: 'center', gap: SPACE.sm},
+  total: {
+    minHeight: DISC_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
   disc: {
-    width: 30,
-    height: 30,
-    borderRadius: 15,
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    borderRadius: DISC_SIZE / 2,
     alignItems: 'center',
     justifyContent: 'center',
   },

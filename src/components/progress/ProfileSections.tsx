@@ -1,11 +1,10 @@
 import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlayer} from '../../hooks/usePlayer';
-import {useScreenSize} from '../../hooks/useScreenSize';
 import type {Profile} from '../../types/profile';
 import {Card} from '../common/Card';
 import {EmptyState} from '../common/EmptyState';
-import {Columns} from '../layout/Columns';
+import {Columns, useTwoColumns} from '../layout/Columns';
 import {AccuracyCard} from './AccuracyCard';
 import {BadgesCard} from './BadgesCard';
 import {DaysCard} from './DaysCard';
@@ -23,7 +22,8 @@ interface ProfileSectionsProps {
 /** The child's part first, then what an adult reads. */
 export function ProfileSections({profile}: ProfileSectionsProps): ReactElement {
   const {t} = useTranslation();
-  const {tablet} = useScreenSize();
+  const short = profile.totalScore === 0;
+  const beside = useTwoColumns({short});
   const player = usePlayer(profile.id);
   // The Play button does not wait for the charts below it to be drawn.
   const summary = useDeferredValue(player.value?.summary ?? null, null);
@@ -36,11 +36,12 @@ export function ProfileSections({profile}: ProfileSectionsProps): ReactElement {
   );
   return (
     <Columns
+      short={short}
       first={
         <>
-          <PlayerCard profile={profile} player={player.value} />
+          <PlayerCard profile={profile} player={player} />
           {summary && <BadgesCard summary={summary} />}
-          {tablet && history}
+          {beside && history}
         </>
       }
       second={
@@ -63,7 +64,7 @@ export function ProfileSections({profile}: ProfileSectionsProps): ReactElement {
               <FactGridCard memory={learning.memory} skills={profile.skills} />
             </>
           )}
-          {!tablet && history}
+          {!beside && history}
         </>
       }
     />

@@ -2,19 +2,16 @@ import {CommonActions} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {TANGRAMS} from '../../config/catalogue';
-import {SPACE} from '../../config/tokens';
 import {useProfile} from '../../hooks/useAppStore';
 import {useFigureName} from '../../hooks/useFigureName';
 import {usePlayer} from '../../hooks/usePlayer';
 import type {Sticker} from '../../types/sticker';
-import {Words} from '../common/Words';
 import {useStartGame} from '../home/useStartGame';
 import type {ScreenProps} from '../layout/navigation';
 import {Page, PAGE_GUTTER} from '../layout/Page';
 import {Unready} from '../progress/Unready';
-import {TangramCat} from '../scenery/TangramCat';
 import {AlbumSlot} from './AlbumSlot';
+import {AlbumTally} from './AlbumTally';
 import {FigurePages} from './FigurePages';
 import {StickerDialog} from './StickerDialog';
 
@@ -24,7 +21,6 @@ interface AlbumProps {
 }
 
 function Album({profileId, stickers}: AlbumProps): ReactElement {
-  const {t} = useTranslation();
   const nameOf = useFigureName();
   const [opened, setOpened] = useState<{sticker: Sticker; figure: string}>();
   const byFigure = new Map(
@@ -49,17 +45,7 @@ function Album({profileId, stickers}: AlbumProps): ReactElement {
     startGame({name: 'Game', params: {profileIds: [profileId], tangramId}});
   return (
     <>
-      <View style={styles.tally}>
-        <TangramCat pose={newest ? 'cheer' : 'point'} size={60} />
-        <Words variant={newest ? 'heading' : 'strong'} style={styles.words}>
-          {newest
-            ? t('rewards.album.collected', {
-                collected: stickers.length,
-                total: TANGRAMS.length,
-              })
-            : t('rewards.album.empty')}
-        </Words>
-      </View>
+      <AlbumTally collected={stickers.length} />
       <FigurePages
         solvedIds={new Set(byFigure.keys())}
         startAt={newest?.tangramId}
@@ -99,7 +85,7 @@ export function AlbumScreen({route}: ScreenProps<'Stickers'>): ReactElement {
         <Album profileId={profileId} stickers={player.value?.stickers ?? []} />
       ) : (
         <View style={styles.unready}>
-          <Unready read={player} failure={t('rewards.album.failed')} />
+          <Unready alone read={player} failure={t('rewards.album.failed')} />
         </View>
       )}
     </Page>
@@ -107,13 +93,5 @@ export function AlbumScreen({route}: ScreenProps<'Stickers'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tally: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: PAGE_GUTTER,
-    paddingBottom: SPACE.md,
-  },
-  words: {flex: 1},
-  unready: {padding: PAGE_GUTTER},
+  unready: {flex: 1, justifyContent: 'center', padding: PAGE_GUTTER},
 });

@@ -55,6 +55,7 @@ export const CategoryTabs = memo(function Tabs({
         return (
           <View
             key={id}
+            style={styles.grow}
             onLayout={({nativeEvent: {layout}}) =>
               id === open && reveal(layout.x)
             }>
@@ -101,8 +102,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_GUTTER,
     paddingBottom: SPACE.sm,
   },
-  columnContent: {gap: 6, paddingRight: 0},
+  columnContent: {flexGrow: 1, gap: 6, paddingRight: 0},
+  grow: {flexGrow: 1},
   tab: {
+    flexGrow: 1,
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',

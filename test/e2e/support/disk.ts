@@ -23,3 +23,10 @@ export function storedLines(page: Page): Promise<string[]> {
     return lines;
   });
 }
+
+/** Runs in the page: the browser's storage refuses one kind of call. */
+export function refuse(call: 'get' | 'put'): void {
+  IDBObjectStore.prototype[call] = () => {
+    throw new Error('The disk does not answer.');
+  };
+}

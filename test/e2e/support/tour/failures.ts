@@ -1,14 +1,8 @@
 import type {Page} from '@playwright/test';
 import {button, shown} from '../device';
+import {refuse} from '../disk';
 import {createProfile} from '../profiles';
 import {heading, tap, type Guide} from './guide';
-
-/** Runs in the page: the browser's storage refuses one kind of call. */
-function refuse(call: 'get' | 'put'): void {
-  IDBObjectStore.prototype[call] = () => {
-    throw new Error('The disk does not answer.');
-  };
-}
 
 /** Leaves the store as a later version of the app would. */
 function raiseFormat(page: Page): Promise<unknown> {
