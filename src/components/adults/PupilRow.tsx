@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {COLORS, SPACE} from '../../config/tokens';
+import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import type {Profile} from '../../types/profile';
 import {Springy} from '../common/Springy';
 import {Words} from '../common/Words';
@@ -15,6 +15,8 @@ interface PupilRowProps {
   figure: string;
   /** From 0 to 1, drawn as a bar under the figure. */
   share?: number;
+  /** Among columns, a frame shows whose figure is whose. */
+  framed?: boolean;
 }
 
 /** One pupil in a list on paper. It opens their profile. */
@@ -23,13 +25,14 @@ export function PupilRow({
   detail,
   figure,
   share,
+  framed,
 }: PupilRowProps): ReactElement {
   const screens = useScreens();
   return (
     <Springy
       label={[profile.name, detail, figure].join(', ')}
       onPress={() => screens.navigate('ProfileDetail', {profileId: profile.id})}
-      style={styles.row}>
+      style={[styles.row, framed && styles.framed]}>
       <Portrait avatar={profile.avatar} size={40} />
       <View style={styles.who}>
         <Words variant="strong">{profile.name}</Words>
@@ -59,6 +62,16 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderTopWidth: 1,
     borderColor: COLORS.paperShade,
+  },
+  framed: {
+    flexGrow: 1,
+    gap: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.md,
+    borderColor: COLORS.paperEdge,
+    backgroundColor: COLORS.white,
   },
   who: {flex: 1},
   end: {maxWidth: '40%', alignItems: 'flex-end', gap: SPACE.xs},

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import type {RestorePlan} from '../../storage';
 import {Card} from '../common/Card';
 import {Words} from '../common/Words';
-import {Columns} from '../layout/Columns';
 import {Page} from '../layout/Page';
 import {OpenBackupCard} from './OpenBackupCard';
 import {RestoreFlow} from './RestoreFlow';
@@ -20,24 +19,14 @@ export function BackupScreen(): ReactElement {
     return <RestoreFlow plan={plan} onClose={() => setPlan(undefined)} />;
   }
   return (
-    <Page title={t('backup.title')}>
+    <Page narrow title={t('backup.title')}>
       <SaveTroubleNotice />
-      <Columns
-        first={
-          <>
-            <SaveBackupCard />
-            <SyncCard />
-          </>
-        }
-        second={
-          <>
-            <OpenBackupCard onPlan={setPlan} />
-            <Card title={t('backup.deviceBackup.title')} icon={Smartphone}>
-              <Words soft>{t('backup.deviceBackup.about')}</Words>
-            </Card>
-          </>
-        }
-      />
+      <SaveBackupCard />
+      <SyncCard />
+      <OpenBackupCard onPlan={setPlan} />
+      <Card title={t('backup.deviceBackup.title')} icon={Smartphone}>
+        <Words soft>{t('backup.deviceBackup.about')}</Words>
+      </Card>
     </Page>
   );
 }

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import {useFormats} from '../../hooks/useFormats';
 import type {RestoreGains} from '../../storage';
-import {Card} from '../common/Card';
+import {CatCard} from '../common/CatCard';
 import {Notice} from '../common/Notice';
 import {Words} from '../common/Words';
 
@@ -37,7 +37,7 @@ export function GainsCard({
   // With choices below, the figures stay put so that nothing moves under a finger.
   const isNothingNew = !hasChoices && !Object.values(gains).some(Boolean);
   return (
-    <Card paper title={t('backup.preview.adds')} icon={ArchiveRestore}>
+    <CatCard paper title={t('backup.preview.adds')} icon={ArchiveRestore}>
       {isNothingNew ? (
         <Notice
           kind="good"
@@ -69,7 +69,7 @@ export function GainsCard({
           when: new Date(createdAt).toLocaleString(i18n.language, WITH_YEAR),
         })}
       </Words>
-    </Card>
+    </CatCard>
   );
 }
 

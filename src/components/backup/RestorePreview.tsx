@@ -13,7 +13,6 @@ import {Card} from '../common/Card';
 import {HoldButton} from '../common/HoldButton';
 import {Pill} from '../common/Pill';
 import {Words} from '../common/Words';
-import {Columns} from '../layout/Columns';
 import {Page} from '../layout/Page';
 import {ProfileGrid} from '../profile/ProfileGrid';
 import {GainsCard} from './GainsCard';
@@ -70,8 +69,13 @@ export function RestorePreview({
     );
   }
 
-  const choices = (
-    <>
+  return (
+    <Page
+      narrow
+      centered
+      title={t('backup.preview.title')}
+      onBack={onClose}
+      footer={action()}>
       <GainsCard
         createdAt={plan.createdAt}
         gains={gains}
@@ -99,34 +103,19 @@ export function RestorePreview({
           />
         </Card>
       )}
-    </>
-  );
-  return (
-    <Page
-      title={t('backup.preview.title')}
-      narrow={changing.length === 0}
-      onBack={onClose}
-      footer={action()}>
-      {changing.length === 0 ? (
-        choices
-      ) : (
-        <Columns
-          first={choices}
-          second={
-            <Card paper title={t('backup.preview.who')} icon={Users}>
-              <View style={styles.pupils}>
-                {changing.map(pupil => (
-                  <PupilLine key={pupil.profile.id} pupil={pupil} />
-                ))}
-              </View>
-              {unchanged > 0 && (
-                <Words soft>
-                  {t('backup.preview.unchanged', {count: unchanged})}
-                </Words>
-              )}
-            </Card>
-          }
-        />
+      {changing.length > 0 && (
+        <Card paper title={t('backup.preview.who')} icon={Users}>
+          <View style={styles.pupils}>
+            {changing.map(pupil => (
+              <PupilLine key={pupil.profile.id} pupil={pupil} />
+            ))}
+          </View>
+          {unchanged > 0 && (
+            <Words soft>
+              {t('backup.preview.unchanged', {count: unchanged})}
+            </Words>
+          )}
+        </Card>
       )}
     </Page>
   );

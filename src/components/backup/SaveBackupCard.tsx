@@ -100,7 +100,10 @@ export function SaveBackupCard(): ReactElement {
         />
       )}
       {choosing && (
-        <Dialog title={t('backup.save.who')} onClose={() => setChoosing(false)}>
+        <Dialog
+          wide
+          title={t('backup.save.who')}
+          onClose={() => setChoosing(false)}>
           <ProfileGrid profiles={profiles} onPress={backUp} />
         </Dialog>
       )}

@@ -17,13 +17,15 @@ import {PrivacyCard} from './PrivacyCard';
 export function AboutScreen(): ReactElement {
   const {t} = useTranslation();
   const screens = useScreens();
-  const {tablet} = useScreenSize();
+  const {tablet, landscape} = useScreenSize();
+  const tabletCat = landscape ? 320 : 200;
   return (
-    <Page title={t('settings.about.title')}>
+    <Page centered title={t('settings.about.title')}>
       <Columns
+        short
         first={
           <View style={styles.introduction}>
-            <TangramCat pose="greet" size={tablet ? 260 : 112} />
+            <TangramCat pose="greet" size={tablet ? tabletCat : 112} />
             <Wordmark size={tablet ? 56 : 36} />
             <Words centered>{t('settings.about.tagline')}</Words>
             <Words variant="caption" soft>

@@ -41,7 +41,7 @@ export function LicencesScreen(): ReactElement {
         )}
       />
       {opened && (
-        <Dialog title={opened.name} onClose={close}>
+        <Dialog wide title={opened.name} onClose={close}>
           <Words variant="caption">
             {opened.text.map(index => paragraphs[index]).join('\n\n')}
           </Words>

@@ -16,6 +16,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Page title={t('settings.title')}>
       <Columns
+        short
         first={
           <>
             <SoundCard />

@@ -99,7 +99,7 @@ export function NewActivityScreen(): ReactElement {
         />
       }>
       <FaultsContext value={faults}>
-        <Columns first={questions} second={numbers} />
+        <Columns short first={questions} second={numbers} />
       </FaultsContext>
     </Page>
   );

@@ -60,6 +60,7 @@ export function ResultsScreen({
   return (
     <Page title={t('adults.results.title')}>
       <Columns
+        short
         first={about}
         second={
           <>

@@ -7,14 +7,13 @@ import {starterProfile} from '../../../config/profiles';
 import {useAdultLock} from '../../../hooks/useAdultGate';
 import {useAppStore} from '../../../hooks/useAppStore';
 import {useClassList} from '../../../hooks/useClassList';
-import {useScreenSize} from '../../../hooks/useScreenSize';
 import {newId} from '../../../utils/ids';
 import {Card} from '../../common/Card';
 import {Chip} from '../../common/Chip';
 import {ChipGroup} from '../../common/ChipGroup';
 import {FaultsContext, useFaultFinder} from '../../common/faults';
 import {Pill} from '../../common/Pill';
-import {Columns} from '../../layout/Columns';
+import {Columns, useTwoColumns} from '../../layout/Columns';
 import {useScreens} from '../../layout/navigation';
 import {Page} from '../../layout/Page';
 import {UnsavedGuard} from '../../layout/UnsavedGuard';
@@ -26,7 +25,7 @@ export function ClassListScreen(): ReactElement {
   const screens = useScreens();
   const store = useAppStore();
   const {faults, scrollRef, showFirstFault} = useFaultFinder();
-  const {tablet} = useScreenSize();
+  const beside = useTwoColumns({short: true});
   const locked = useAdultLock();
   const draft = useClassList();
   const [grade, setGrade] = useState<Grade>();
@@ -92,16 +91,17 @@ export function ClassListScreen(): ReactElement {
       }>
       <FaultsContext value={faults}>
         <Columns
+          short
           first={
             <>
-              <PasteCard draft={draft} />
-              {tablet && level}
+              <PasteCard draft={draft} tall={beside} />
+              {beside && level}
             </>
           }
           second={
             <>
               <PreviewCard draft={draft} />
-              {!tablet && level}
+              {!beside && level}
             </>
           }
         />

@@ -51,11 +51,10 @@ export function NewcomerChip({
 
 const styles = StyleSheet.create({
   chip: {
-    flexGrow: 1,
-    minWidth: '22%',
+    minWidth: 64,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.md,
   },
   leftOut: {

@@ -7,20 +7,20 @@ import {SPACE} from '../../../config/tokens';
 import {useGate} from '../../../hooks/useAdultGate';
 import type {ClassListDraft} from '../../../hooks/useClassList';
 import {useFormats} from '../../../hooks/useFormats';
-import {useScreenSize} from '../../../hooks/useScreenSize';
 import {Card} from '../../common/Card';
 import {TextField} from '../../common/TextField';
 
 interface PasteCardProps {
   draft: ClassListDraft;
+  tall: boolean;
 }
 
 export function PasteCard({
   draft: {text, setText, list},
+  tall,
 }: PasteCardProps): ReactElement {
   const {t} = useTranslation();
   const {number} = useFormats();
-  const {tablet} = useScreenSize();
   const gate = useGate();
   const change = (typed: string): void => {
     // More than one name at a stroke is a paste, and the keyboard would hide its preview.
@@ -49,7 +49,7 @@ export function PasteCard({
         onChangeText={change}
         autoCapitalize="words"
         spellCheck={false}
-        style={[styles.list, tablet && styles.tall]}
+        style={[styles.list, tall && styles.tall]}
       />
     </Card>
   );

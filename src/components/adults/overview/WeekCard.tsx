@@ -1,9 +1,11 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../../../config/tokens';
 import {useFormats} from '../../../hooks/useFormats';
 import {useProfilesByName} from '../../../hooks/useProfilesByName';
+import {useScreenSize} from '../../../hooks/useScreenSize';
 import type {Loaded} from '../../../hooks/useStoreRead';
 import {useToday} from '../../../hooks/useToday';
 import {
@@ -28,12 +30,14 @@ type Summaries = Record<string, ProgressSummary>;
 
 interface WeekProps {
   summaries: Summaries;
+  broad: boolean;
 }
 
 /** In the order of their names: children are never ranked. */
-function Week({summaries}: WeekProps): ReactElement {
+function Week({summaries, broad}: WeekProps): ReactElement {
   const {t} = useTranslation();
   const {number, percent, longDate} = useFormats();
+  const {landscape} = useScreenSize();
   const today = useToday();
   const weeks = useProfilesByName().map(profile => ({
     profile,
@@ -56,6 +60,10 @@ function Week({summaries}: WeekProps): ReactElement {
   if (practised.length === 0) {
     return <Words soft>{t('adults.week.nobody', since)}</Words>;
   }
+  const absent = weeks.flatMap(({profile, answered}) =>
+    answered > 0 ? [] : profile,
+  );
+  const cell = broad && [styles.cell, landscape ? styles.third : styles.half];
   const total = sumTallies(practised);
   const accuracy = (tally: Tally): string =>
     percent.format(accuracyOf(tally) ?? 0);
@@ -64,41 +72,49 @@ function Week({summaries}: WeekProps): ReactElement {
       <Words variant="caption" soft>
         {t('adults.week.since', since)}
       </Words>
-      <Figures
-        figures={[
-          {
-            label: t('adults.week.practised'),
-            value: t('adults.share', {
-              part: practised.length,
-              whole: weeks.length,
-            }),
-          },
-          {
-            label: t('adults.week.questions'),
-            value: number.format(total.answered),
-          },
-          {label: t('adults.accuracy'), value: accuracy(total)},
-        ]}
-      />
-      <NameList
-        title={t('adults.week.notYet')}
-        profiles={weeks.flatMap(({profile, answered}) =>
-          answered > 0 ? [] : profile,
-        )}
-      />
-      <View>
-        {practised.map(week => (
-          <PupilRow
-            key={week.profile.id}
-            profile={week.profile}
-            detail={[
-              t('adults.week.answered', {count: week.answered}),
-              // Kept whole when large text wraps the line.
-              t('adults.week.days', {count: week.days}).replace(' ', '\u00A0'),
-            ].join(' · ')}
-            figure={t('adults.week.right', {percent: accuracy(week)})}
-            share={accuracyOf(week)}
+      <View style={[styles.totals, broad && styles.beside]}>
+        <View style={broad && styles.fill}>
+          <Figures
+            figures={[
+              {
+                label: t('adults.week.practised'),
+                value: t('adults.share', {
+                  part: practised.length,
+                  whole: weeks.length,
+                }),
+              },
+              {
+                label: t('adults.week.questions'),
+                value: number.format(total.answered),
+              },
+              {label: t('adults.accuracy'), value: accuracy(total)},
+            ]}
           />
+        </View>
+        {absent.length > 0 && (
+          <View style={broad && styles.fill}>
+            <NameList title={t('adults.week.notYet')} profiles={absent} />
+          </View>
+        )}
+      </View>
+      <View style={broad && styles.columns}>
+        {practised.map(week => (
+          <View key={week.profile.id} style={cell}>
+            <PupilRow
+              profile={week.profile}
+              detail={[
+                t('adults.week.answered', {count: week.answered}),
+                // Kept whole when large text wraps the line.
+                t('adults.week.days', {count: week.days}).replace(
+                  ' ',
+                  '\u00A0',
+                ),
+              ].join(' · ')}
+              figure={t('adults.week.right', {percent: accuracy(week)})}
+              share={accuracyOf(week)}
+              framed={broad}
+            />
+          </View>
         ))}
       </View>
     </>
@@ -107,14 +123,32 @@ function Week({summaries}: WeekProps): ReactElement {
 
 interface WeekCardProps {
   summaries: Loaded<Summaries>;
+  /** It has a tablet's whole width, and lists the pupils in columns. */
+  broad: boolean;
 }
 
-export function WeekCard({summaries}: WeekCardProps): ReactElement {
+export function WeekCard({summaries, broad}: WeekCardProps): ReactElement {
   const {t} = useTranslation();
   return (
     <Card paper icon={CalendarCheck} title={t('adults.week.title')}>
       <Unready read={summaries} failure={t('adults.unreadable')} />
-      {summaries.value && <Week summaries={summaries.value} />}
+      {summaries.value && <Week summaries={summaries.value} broad={broad} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  totals: {gap: SPACE.md},
+  beside: {flexDirection: 'row', alignItems: 'center', gap: SPACE.xl},
+  fill: {flex: 1},
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACE.xs,
+    marginHorizontal: -SPACE.xs,
+  },
+  cell: {paddingHorizontal: SPACE.xs},
+  // Just under, so that rounding never wraps a row early.
+  half: {width: '49.9%'},
+  third: {width: '33.3%'},
+});

@@ -13,7 +13,7 @@ import {useScreens, type ScreenProps} from '../../layout/navigation';
 import {Page} from '../../layout/Page';
 import {LevelFields} from '../../profile/LevelFields';
 import {TeamField} from '../../profile/TeamField';
-import {NameList} from '../NameList';
+import {ChosenPupils} from './ChosenPupils';
 
 function useGroup(profileIds: readonly string[]): Profile[] {
   return useProfilesByName().filter(({id}) => profileIds.includes(id));
@@ -61,15 +61,9 @@ function GroupForm({
       }>
       <FaultsContext value={faults}>
         <Columns
+          short={changed === 'team'}
           first={<Card paper>{children}</Card>}
-          second={
-            <Card paper>
-              <NameList
-                title={t('adults.pupils.chosen', {count})}
-                profiles={pupils}
-              />
-            </Card>
-          }
+          second={<ChosenPupils pupils={pupils} />}
         />
       </FaultsContext>
     </Page>
