@@ -60,7 +60,12 @@ export function filesOver(store: KeyValueStore): StoredFiles {
         ? content
         : Buffer.from(content, encoding).toString();
     },
-    readBytes: async path => new Uint8Array(Buffer.from(...(await read(path)))),
+    async readBytes(path) {
+      const [content, encoding] = await read(path);
+      return encoding === 'utf8'
+        ? new TextEncoder().encode(content)
+        : new Uint8Array(Buffer.from(content, encoding));
+    },
     exists: async path => (await atOrUnder(path)).length > 0,
     async move(from, to) {
       await replace(to, ...(await read(from)));

@@ -12,11 +12,14 @@ export const CACHED_ROWS = 64;
 
 export const GAMES_PER_PAGE = 20;
 
-/** A list in view follows a long sync at this pace, not batch by batch. */
+/** A list or count in view follows a long sync at this pace, not batch by batch. */
 export const REREAD_MS = 500;
 
 /** Long jobs take the store for this many rows at a time, then let play in. */
-export const ROWS_PER_TURN = 20;
+export const ROWS_PER_TURN = 50;
+
+/** Work that waits on nothing pauses this often, for taps and progress. */
+export const WORK_SLICE_MS = 50;
 
 /** In one push or merge. A record changes at most five rows of its own. */
 export const RECORDS_PER_BATCH = 150;

@@ -59,9 +59,12 @@ export function withBadges(
   gameId: string,
 ): ProgressSummary {
   const {totals, learning} = summary;
+  // Each measure is taken once: a restore comes here for every answer.
+  const counts: Partial<Record<BadgeMeasure, number>> = {};
   const reached = BADGES.filter(
     ({id, measure, target}) =>
-      !(id in learning.badges) && MEASURES[measure](summary) >= target,
+      !(id in learning.badges) &&
+      (counts[measure] ??= MEASURES[measure](summary)) >= target,
   );
   if (reached.length === 0) {
     return summary;

@@ -120,3 +120,35 @@ export function foldGame(
     id,
   );
 }
+
+export interface GameChange {
+  record: GameRecord;
+  previous?: GameRecord;
+}
+
+/** At one instant a log goes before its game; ids make every device agree. */
+export function placeInHistory(step: QuestionLog | GameRecord): string {
+  return 'game' in step
+    ? `${step.updatedAt}1${step.game.id}`
+    : `${step.at}0${step.id}`;
+}
+
+/** Adds games and logs that follow those in the summary, given in any order. */
+export function foldHistory(
+  summary: ProgressSummary,
+  games: readonly GameChange[],
+  logs: readonly QuestionLog[],
+): ProgressSummary {
+  return [
+    ...logs.map(log => ({place: placeInHistory(log), log})),
+    ...games.map(game => ({place: placeInHistory(game.record), ...game})),
+  ]
+    .sort((one, other) => (one.place < other.place ? -1 : 1))
+    .reduce(
+      (soFar, step) =>
+        'log' in step
+          ? foldLog(soFar, step.log)
+          : foldGame(soFar, step.record, step.previous),
+      summary,
+    );
+}

@@ -23,7 +23,14 @@ export {
   type MissedFact,
   mostMissedFacts,
 } from './facts';
-export {foldGame, foldLog, wasPlayed} from './fold';
+export {
+  foldGame,
+  foldHistory,
+  foldLog,
+  type GameChange,
+  placeInHistory,
+  wasPlayed,
+} from './fold';
 export {rebuildSummary} from './rebuild';
 export {
   emptyLearning,

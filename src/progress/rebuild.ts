@@ -2,7 +2,7 @@ import type {GameRecord} from '../types/game';
 import type {QuestionLog} from '../types/question';
 import {withBadges} from './badges';
 import {type DayHistory, dayOf, withDay} from './days';
-import {foldGame, foldLog} from './fold';
+import {foldHistory} from './fold';
 import {
   emptyLearning,
   emptyTotals,
@@ -63,25 +63,14 @@ export function rebuildSummary(
   logs: readonly QuestionLog[],
   kept: Learning = emptyLearning,
 ): ProgressSummary {
-  // At one instant a log goes before its game; ids make every device agree.
-  const history = [
-    ...logs.map(log => ({order: `${log.at}0${log.id}`, log})),
-    ...records.map(record => ({
-      order: `${record.updatedAt}1${record.game.id}`,
-      record,
-    })),
-  ].sort((one, other) => (one.order < other.order ? -1 : 1));
-
   const {badges, solvedFigures, bestRun} = kept;
-  const {totals, learning} = history.reduce<ProgressSummary>(
-    (summary, entry) =>
-      'log' in entry
-        ? foldLog(summary, entry.log)
-        : foldGame(summary, entry.record),
+  const {totals, learning} = foldHistory(
     {
       totals: emptyTotals,
       learning: {...emptyLearning, badges, solvedFigures, bestRun},
     },
+    records.map(record => ({record})),
+    logs,
   );
   const rebuilt = {
     totals,

@@ -1,4 +1,8 @@
-import {BACKUP_MAX_BYTES, ROWS_PER_TURN} from '../config/storage';
+import {
+  BACKUP_MAX_BYTES,
+  ROWS_PER_TURN,
+  WORK_SLICE_MS,
+} from '../config/storage';
 import type {Files, PickedFile} from '../services/files';
 import {entriesOn} from './archive/lines';
 import {writeArchive, type WrittenArchive} from './archive/write';
@@ -18,8 +22,8 @@ import {ownedBy} from './revival';
 
 const EXPORT_PATH = 'drafts/backup.jsonl';
 
-/** The share of a restore spent merging. The rest rebuilds summaries. */
-const MERGE_SHARE = 0.6;
+/** The share of a restore spent merging. The rest rebuilds any summaries. */
+const MERGE_SHARE = 0.85;
 
 /** Backup files, which an adult moves between devices or keeps. */
 export class Backups {
@@ -62,7 +66,11 @@ export class Backups {
   ): Promise<RestorePlan | Refusal> {
     return file.bytes > BACKUP_MAX_BYTES
       ? refusal('oversized')
-      : planRestore(this.db, await file.readText(), this.undisturbed(onStep));
+      : planRestore(
+          this.db,
+          await file.readText(),
+          this.inSlices(this.undisturbed(onStep)),
+        );
   }
 
   /**
@@ -92,12 +100,26 @@ export class Backups {
     const batches = inBatches(lines, ROWS_PER_TURN);
     for (const [at, batch] of batches.entries()) {
       const entries = batch.flatMap(line => entriesOn(line) ?? []);
-      await db.save(tx => mergeAndQueue(tx, files, entries.flatMap(accepted)));
+      // The last batch was being written while this one was parsed.
       await db.saved();
+      await db.save(tx => mergeAndQueue(tx, files, entries.flatMap(accepted)));
       await step((MERGE_SHARE * (at + 1)) / batches.length);
     }
     await catchUp(db, stretch(step, MERGE_SHARE, 1));
     await db.saved();
+    await step(1);
+  }
+
+  /** Checking new pupils reads no row, so nothing else lets the screen draw. */
+  private inSlices(onStep: OnStep): OnStep {
+    let sliceStart = this.now();
+    return async done => {
+      await onStep(done);
+      if (Math.abs(this.now() - sliceStart) >= WORK_SLICE_MS) {
+        await this.db.timers.sleep(0);
+        sliceStart = this.now();
+      }
+    };
   }
 
   /** Keeps upkeep waiting while an adult does. */

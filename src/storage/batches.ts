@@ -6,15 +6,18 @@ export function inBatches<T>(items: readonly T[], size: number): T[][] {
 
 export function grouped<T>(
   items: readonly T[],
-  keyOf: (item: T) => string,
+  keyOf: (item: T, at: number) => string,
 ): Map<string, T[]> {
   const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
+  items.forEach((item, at) => {
+    const key = keyOf(item, at);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  });
   return groups;
 }
 

@@ -31,12 +31,18 @@ function wholePlayerKey(key: string): string {
 
 export async function queueForSync(
   tx: Transaction,
-  key: string,
+  keys: readonly string[],
 ): Promise<void> {
   const outbox = await readOutbox(tx);
-  const covering = [ROWS.roster.key, wholePlayerKey(key), key];
-  if (!covering.some(each => outbox.waiting.includes(each))) {
-    const waiting = [...outbox.waiting, key];
+  const owed = new Set(outbox.waiting);
+  if (owed.has(ROWS.roster.key)) {
+    return;
+  }
+  const added = distinct(keys).filter(
+    key => !owed.has(key) && !owed.has(wholePlayerKey(key)),
+  );
+  if (added.length > 0) {
+    const waiting = [...outbox.waiting, ...added];
     tx.put(ROWS.outbox, {
       ...outbox,
       waiting:

@@ -1,7 +1,8 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {CACHED_ROWS, SAVE_RETRY} from '../config/storage';
+import {SAVE_RETRY} from '../config/storage';
 import type {KeyValueStore} from '../services/storage';
 import {Disk, ReadFailure} from './disk';
+import {RowCache} from './rowCache';
 import {EMPTY_STATE, patched, type Patch, type StoreState} from './state';
 import {delayAfter, Timers} from './timers';
 import {Transaction} from './transaction';
@@ -16,7 +17,7 @@ export class Database {
   /** The state without the saves that still wait for their turn. */
   private committed = EMPTY_STATE;
   private readonly expected = new Map<Work<unknown>, Patch>();
-  private readonly cache = new Map<string, unknown>();
+  private readonly cache = new RowCache();
   private readonly failing = {reads: false, writes: false};
   private readonly listeners: (() => void)[] = [];
   private lastTurn: Promise<unknown> = Promise.resolve();
@@ -101,24 +102,13 @@ export class Database {
     if (texts.size > 0) {
       this.disk.write(texts);
     }
-    this.remember(tx.values);
+    tx.values.forEach((value, key) => this.cache.set(key, value));
     if (tx.patches.length > 0 || wasExpected) {
       this.committed = tx.patches.reduce(patched, this.committed);
       this.publish();
     }
     if (tx.changedRecords) {
       this.listeners.forEach(listener => listener());
-    }
-  }
-
-  /** A Map keeps its keys in order of insertion, so the stalest come first. */
-  private remember(values: Map<string, unknown>): void {
-    for (const [key, value] of values) {
-      this.cache.delete(key);
-      this.cache.set(key, value);
-    }
-    for (const key of [...this.cache.keys()].slice(0, -CACHED_ROWS)) {
-      this.cache.delete(key);
     }
   }
 

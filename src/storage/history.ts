@@ -6,7 +6,7 @@ import {readDerived, readMonth} from './derived';
 import type {EntryOf} from './entries';
 import {gameIdOf, indexLineOf, monthOf, newestFirst} from './gameIndex';
 import {isPlayer} from './roster';
-import {ROWS} from './rows';
+import {ROWS, type Row} from './rows';
 import type {Transaction} from './transaction';
 
 export interface PlayedGame {
@@ -21,27 +21,41 @@ export interface GamePage {
   next?: string;
 }
 
+/** Given the game's count of `answers`, it need not read the game. */
 export async function readLogs(
   tx: Transaction,
   id: string,
   gameId: string,
+  answers?: number,
 ): Promise<QuestionLog[]> {
-  return (await readLogPages(tx, id, gameId)).flat();
+  return (await readLogPages(tx, id, gameId, answers)).flat();
+}
+
+export function answersIn({participant}: GameRecord): number {
+  return participant.correct + participant.wrong;
+}
+
+/** Enough to read most games whole. */
+export function rowsOfGame(id: string, gameId: string): Row<unknown>[] {
+  return [ROWS.game(id, gameId), ROWS.logs(id, gameId, 0)];
 }
 
 async function readLogPages(
   tx: Transaction,
   id: string,
   gameId: string,
+  answers?: number,
 ): Promise<QuestionLog[][]> {
-  const game = await tx.get(ROWS.game(id, gameId));
-  const {correct = 0, wrong = 0} = game?.value.participant ?? {};
+  if (answers === undefined) {
+    const game = await tx.get(ROWS.game(id, gameId));
+    answers = game ? answersIn(game.value) : 0;
+  }
   const pages: QuestionLog[][] = [];
   for (let wasFull = true; ;) {
     const page = (await tx.get(ROWS.logs(id, gameId, pages.length))) ?? [];
     pages.push(page);
     // The game's own count leads past one page that was set aside.
-    const mayBeGap = wasFull && pages.length * LOGS_PER_PAGE < correct + wrong;
+    const mayBeGap = wasFull && pages.length * LOGS_PER_PAGE < answers;
     wasFull = page.length === LOGS_PER_PAGE;
     if (!wasFull && !mayBeGap) {
       return pages;
@@ -64,6 +78,15 @@ export async function putLogs(
       tx.put(ROWS.logs(id, gameId, page), after[page]);
     }
   }
+}
+
+export async function isListed(
+  tx: Transaction,
+  record: GameRecord,
+): Promise<boolean> {
+  const line = indexLineOf(record);
+  const {profileId} = record.participant;
+  return (await readMonth(tx, profileId, monthOf(line))).includes(line);
 }
 
 /** Stores and indexes a game. Returns the version that it replaces. */
@@ -140,12 +163,7 @@ export async function readGames(
   if (!(await isPlayer(tx, id))) {
     return [];
   }
-  await tx.load(
-    gameIds.flatMap(gameId => [
-      ROWS.game(id, gameId),
-      ROWS.logs(id, gameId, 0),
-    ]),
-  );
+  await tx.load(gameIds.flatMap(gameId => rowsOfGame(id, gameId)));
   const games: PlayedGame[] = [];
   for (const gameId of gameIds) {
     const entry = await tx.get(ROWS.game(id, gameId));

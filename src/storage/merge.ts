@@ -1,7 +1,7 @@
-import {foldGame, foldLog} from '../progress';
+import {foldHistory, type GameChange} from '../progress';
 import type {Files} from '../services/files';
 import type {QuestionLog} from '../types/question';
-import {distinct, grouped} from './batches';
+import {grouped} from './batches';
 import {noteChange, queueForSync} from './changes';
 import {putSummary, readDerived, readSummary} from './derived';
 import {
@@ -11,8 +11,16 @@ import {
   ownerOf,
   versionOf,
   type Entry,
+  type EntryOf,
 } from './entries';
-import {putGame, putLogs, readLogs} from './history';
+import {
+  answersIn,
+  isListed,
+  putGame,
+  putLogs,
+  readLogs,
+  rowsOfGame,
+} from './history';
 import {putProfile, putTeam, putTombstone} from './people';
 import {enrol, readRoster} from './roster';
 import {ROWS, type Row} from './rows';
@@ -38,13 +46,42 @@ function beats(entry: Entry, other: Entry | undefined): boolean {
   return !other || outranks(versionOf(entry), versionOf(other));
 }
 
-/** A log never changes, so it is news only if its game lacks it. */
-async function isNews(tx: Transaction, entry: Entry): Promise<boolean> {
-  if (entry.kind !== 'log') {
-    return beats(entry, await tx.get(rowOf(entry)));
+function logsByGame(entries: readonly Entry[]): EntryOf<'log'>[][] {
+  const logs = ofKind('log', entries);
+  return [...grouped(logs, ownerOf).values()].flatMap(own => [
+    ...grouped(own, ({value}) => value.gameId).values(),
+  ]);
+}
+
+/** One read, in place of one for each record. */
+function loadRowsOf(tx: Transaction, entries: readonly Entry[]): Promise<void> {
+  return tx.load([
+    ...entries.filter(({kind}) => kind !== 'log').map(rowOf),
+    ...logsByGame(entries).flatMap(([{value}]) =>
+      rowsOfGame(value.profileId, value.gameId),
+    ),
+  ]);
+}
+
+/** A log never changes, so it is old news if its game has it. */
+async function oldNewsAmong(
+  tx: Transaction,
+  entries: Entry[],
+): Promise<Set<Entry>> {
+  await loadRowsOf(tx, entries);
+  const old = new Set<Entry>();
+  for (const entry of entries) {
+    if (entry.kind !== 'log' && !beats(entry, await tx.get(rowOf(entry)))) {
+      old.add(entry);
+    }
   }
-  const {id, profileId, gameId} = entry.value;
-  return !(await readLogs(tx, profileId, gameId)).some(log => log.id === id);
+  for (const logs of logsByGame(entries)) {
+    const {profileId, gameId} = logs[0].value;
+    const known = await readLogs(tx, profileId, gameId);
+    const ids = new Set(known.map(({id}) => id));
+    logs.filter(({value}) => ids.has(value.id)).forEach(log => old.add(log));
+  }
+  return old;
 }
 
 /** Those of the entries that win over what is stored. It changes no record. */
@@ -52,8 +89,9 @@ export async function newsAmong(
   tx: Transaction,
   entries: readonly Entry[],
 ): Promise<Entry[]> {
+  const roster = await readRoster(tx);
   const deleted = new Set([
-    ...(await readRoster(tx)).deleted,
+    ...roster.deleted,
     ...ofKind('tombstone', entries).map(ownerOf),
   ]);
   const latest = new Map<string, Entry>();
@@ -65,25 +103,32 @@ export async function newsAmong(
     }
   }
   const candidates = [...latest.values()];
-  await tx.load([
-    ...candidates.map(rowOf),
-    ...ofKind('log', candidates).map(({value}) =>
-      ROWS.logs(value.profileId, value.gameId, 0),
-    ),
-  ]);
-  const news: Entry[] = [];
-  for (const entry of candidates) {
-    if (await isNews(tx, entry)) {
-      news.push(entry);
-    }
-  }
-  return news;
+  // Nothing is stored of an owner whom the roster does not list.
+  const met = new Set([...roster.players, ...roster.teams, ...roster.deleted]);
+  const old = await oldNewsAmong(
+    tx,
+    candidates.filter(entry => met.has(ownerOf(entry))),
+  );
+  return candidates.filter(entry => !old.has(entry));
 }
 
 function inOrderAsked(logs: QuestionLog[]): QuestionLog[] {
   return [...logs].sort((one, other) =>
-    one.at + one.id < other.at + other.id ? -1 : 1,
+    (one.at === other.at ? one.id < other.id : one.at < other.at) ? -1 : 1,
   );
+}
+
+async function lacksLogs(
+  tx: Transaction,
+  id: string,
+  games: GameChange[],
+): Promise<boolean> {
+  for (const {record} of games.filter(({previous}) => !previous)) {
+    if ((await readLogs(tx, id, record.game.id)).length < answersIn(record)) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /** Totals are right at once. The rest can only be folded in order of time. */
@@ -92,37 +137,42 @@ async function mergeHistory(
   id: string,
   entries: Entry[],
 ): Promise<void> {
-  let summary = await readSummary(tx, id);
-  const {badges} = summary.learning;
-  const card = {late: 0, ...(await readDerived(tx, ROWS.card(id)))};
-  const logs = inOrderAsked(ofKind('log', entries).map(({value}) => value));
-  for (const log of logs) {
-    if (card.late || log.at < (card.lastAnswerAt ?? '')) {
-      card.late++;
-    } else {
-      summary = foldLog(summary, log);
-      card.lastAnswerAt = log.at;
-    }
-  }
-  const logsByGame = grouped(logs, log => log.gameId);
+  const before = await readSummary(tx, id);
+  const card = await readDerived(tx, ROWS.card(id));
+  const games: GameChange[] = [];
+  let isRecounted = false;
   for (const entry of ofKind('game', entries)) {
+    const wasListed = await isListed(tx, entry.value);
     const previous = await putGame(tx, entry);
-    const {gameId, correct, wrong} = entry.value.participant;
-    summary = foldGame(summary, entry.value, previous);
-    // Its other logs came earlier or are gone, and only a rebuild finds out.
-    if (!previous && (logsByGame.get(gameId)?.length ?? 0) < correct + wrong) {
-      card.late++;
-    }
+    // Its row was set aside, but the totals may still hold it.
+    isRecounted ||= wasListed && !previous;
+    games.push({record: entry.value, previous});
   }
-  for (const [gameId, added] of logsByGame) {
+  const logs = inOrderAsked(ofKind('log', entries).map(({value}) => value));
+  for (const [gameId, added] of grouped(logs, log => log.gameId)) {
     const known = await readLogs(tx, id, gameId);
     await putLogs(tx, id, gameId, inOrderAsked([...known, ...added]));
   }
-  if (card.late) {
-    // A badge stays with the game that earned it, so the rebuild awards them.
-    summary = {...summary, learning: {...summary.learning, badges}};
-  }
-  putSummary(tx, id, summary, card);
+
+  const {late = 0, lastAnswerAt} = card;
+  const isInOrder = !late && logs.every(({at}) => at >= (lastAnswerAt ?? ''));
+  const folded = isInOrder ? logs : [];
+  // Only a rebuild counts the day of a game whose logs are gone.
+  const isWhole =
+    isInOrder && !isRecounted && !(await lacksLogs(tx, id, games));
+  const {totals, learning} = foldHistory(before, games, folded);
+  // A badge stays with the game that earned it, so the rebuild awards them.
+  const {badges} = isWhole ? learning : before.learning;
+  putSummary(
+    tx,
+    id,
+    {totals, learning: {...learning, badges}},
+    {
+      ...card,
+      late: isWhole ? 0 : late + entries.length,
+      lastAnswerAt: folded.at(-1)?.at ?? lastAnswerAt,
+    },
+  );
 }
 
 async function putSingle(
@@ -150,6 +200,7 @@ export async function merge(
   entries: readonly Entry[],
 ): Promise<Entry[]> {
   const news = await newsAmong(tx, entries);
+  await loadRowsOf(tx, news);
   const isHistory = ({kind}: Entry) => kind === 'game' || kind === 'log';
   for (const entry of news.filter(each => !isHistory(each))) {
     await putSingle(tx, files, entry);
@@ -171,7 +222,8 @@ export async function mergeAndQueue(
   entries: readonly Entry[],
 ): Promise<void> {
   const news = await merge(tx, files, entries);
-  for (const key of distinct(news.map(entry => rowOf(entry).key))) {
-    await queueForSync(tx, key);
-  }
+  await queueForSync(
+    tx,
+    news.map(entry => rowOf(entry).key),
+  );
 }

@@ -2,9 +2,9 @@ import {ROWS_PER_TURN} from '../config/storage';
 import {distinct, present} from './batches';
 import {readOutbox} from './changes';
 import {readDerived, readMonth} from './derived';
-import type {Entry} from './entries';
+import {ofKind, ownerOf, type Entry} from './entries';
 import {gameIdOf} from './gameIndex';
-import {readLogs} from './history';
+import {readLogs, rowsOfGame} from './history';
 import {isPlayer, readRoster} from './roster';
 import {partsOf, playerPrefix, ROWS, type Row} from './rows';
 import type {Transaction} from './transaction';
@@ -61,6 +61,39 @@ function recordRowAt(key: string): Row<Entry> | undefined {
 }
 
 /**
+ * Names the people that "everything" stands for now, so that those whom a
+ * first pull brings are not pushed straight back.
+ */
+export async function spellOutOutbox(tx: Transaction): Promise<void> {
+  const {key} = ROWS.roster;
+  const outbox = await readOutbox(tx);
+  if (outbox.waiting.includes(key)) {
+    const waiting = (await rowsListedBy(tx, key)).map(row => row.key);
+    tx.put(ROWS.outbox, {...outbox, waiting});
+  }
+}
+
+/** A game follows its logs, so it arrives whole wherever a pull is cut. */
+async function withLogs(tx: Transaction, stored: Entry[]): Promise<Entry[]> {
+  await tx.load(
+    ofKind('game', stored).flatMap(entry =>
+      rowsOfGame(ownerOf(entry), entry.value.game.id),
+    ),
+  );
+  const entries: Entry[] = [];
+  for (const entry of stored) {
+    if (entry.kind === 'game') {
+      const {profileId, gameId, deviceId} = entry.value.participant;
+      for (const value of await readLogs(tx, profileId, gameId)) {
+        entries.push({kind: 'log', deviceId, value});
+      }
+    }
+    entries.push(entry);
+  }
+  return entries;
+}
+
+/**
  * The next records to push, or undefined when none are owed. They stay in the
  * outbox until `confirmSent`, and a row that changes meanwhile joins it again.
  */
@@ -87,17 +120,7 @@ export async function takeFromOutbox(
   tx.put(ROWS.outbox, {waiting, sending});
 
   const stored = await tx.getAll(present(sending.map(recordRowAt)));
-  const entries: Entry[] = [];
-  for (const entry of present(stored)) {
-    entries.push(entry);
-    if (entry.kind === 'game') {
-      const {profileId, gameId, deviceId} = entry.value.participant;
-      for (const value of await readLogs(tx, profileId, gameId)) {
-        entries.push({kind: 'log', deviceId, value});
-      }
-    }
-  }
-  return entries;
+  return withLogs(tx, present(stored));
 }
 
 export async function confirmSent(tx: Transaction): Promise<void> {

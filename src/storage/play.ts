@@ -159,7 +159,7 @@ export async function putStep(
     },
   );
   tx.show(withUnfinished(id, unfinished));
-  await queueForSync(tx, rowOf(entry).key);
+  await queueForSync(tx, [rowOf(entry).key]);
   await noteChange(tx, 'stale');
   if (step.sticker) {
     await mergeAndQueue(tx, files, [

@@ -1,8 +1,9 @@
 import {BACKUP_MAX_PEOPLE, ROWS_PER_TURN} from '../config/storage';
+import {placeInHistory} from '../progress';
 import type {Profile} from '../types/profile';
 import {entriesOn} from './archive/lines';
 import {openArchive, type RefusalReason} from './archive/read';
-import {inBatches, present} from './batches';
+import {grouped, inBatches, present} from './batches';
 import type {OnStep} from './catchUp';
 import type {Database} from './database';
 import {ownerOf, type Entry} from './entries';
@@ -29,6 +30,7 @@ export interface RestorePlan {
   teams: number;
   /** Pupils here who had been deleted on the device that made the file. */
   deletedThere: Profile[];
+  /** The file's lines, in the order to merge them. */
   lines: string[];
 }
 
@@ -67,6 +69,18 @@ export interface Refusal {
 
 export function refusal(reason: RefusalReason): Refusal {
   return {status: 'refused', reason};
+}
+
+/** People first, then each one's history as it happened, to need no rebuild. */
+function placeInRestore(entry: Entry): string {
+  return entry.kind === 'game' || entry.kind === 'log'
+    ? ownerOf(entry) + placeInHistory(entry.value)
+    : '';
+}
+
+function inOrderOf(places: string[], lines: string[]): string[] {
+  const byPlace = grouped(lines, (_, at) => places[at]);
+  return [...byPlace.keys()].sort().flatMap(place => byPlace.get(place) ?? []);
 }
 
 /** Checks every line and tries the merge, without changing anything. */
@@ -125,15 +139,18 @@ export async function planRestore(
     }
   }
 
+  const places: string[] = [];
   const batches = inBatches(lines, ROWS_PER_TURN);
   for (const [at, batch] of batches.entries()) {
-    const entries = batch.flatMap(line => entriesOn(line)?.map(adopted));
+    const read = batch.map(entriesOn);
+    const entries = read.flatMap(line => line?.map(adopted));
     if (entries.includes(undefined)) {
       return refusal('damaged');
     }
     if (owners.size > BACKUP_MAX_PEOPLE) {
       return refusal('crowded');
     }
+    places.push(...present(read).map(([first]) => placeInRestore(first)));
     (await db.turn(tx => newsAmong(tx, present(entries)))).forEach(count);
     await onStep((at + 1) / batches.length);
   }
@@ -143,6 +160,6 @@ export async function planRestore(
     pupils: [...pupils.values()],
     teams,
     deletedThere: [...deletedThere],
-    lines,
+    lines: inOrderOf(places, lines),
   };
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {
   FORMAT_VERSION,
   RECORDS_PER_BATCH,
+  REREAD_MS,
   SYNC_CALL_TIMEOUT_MS,
 } from '../config/storage';
 import type {Files} from '../services/files';
@@ -10,14 +11,16 @@ import {inBatches} from './batches';
 import type {Database} from './database';
 import {EntrySchema, identityOf, ownerOf, type Entry} from './entries';
 import {merge} from './merge';
-import {confirmSent, takeFromOutbox} from './outbox';
+import {confirmSent, spellOutOutbox, takeFromOutbox} from './outbox';
 import {ROWS} from './rows';
 import type {SyncStatus} from './state';
 import type {Transaction} from './transaction';
 
 function toCloudRecord(entry: Entry): CloudRecord {
   return {
-    ...entry,
+    kind: entry.kind,
+    deviceId: entry.deviceId,
+    value: entry.value,
     id: identityOf(entry),
     ownerId: ownerOf(entry),
     updatedAt: entry.value.updatedAt,
@@ -39,6 +42,7 @@ async function readCursor(tx: Transaction): Promise<number> {
 
 export class Sync {
   private status: SyncStatus = {state: 'idle', moved: 0};
+  private reportedAt = 0;
 
   constructor(
     private readonly db: Database,
@@ -55,6 +59,7 @@ export class Sync {
    */
   async exchange(): Promise<void> {
     try {
+      await this.db.read(spellOutOutbox);
       const note = await this.db.read(tx => tx.get(ROWS.sync));
       this.report({state: 'syncing', moved: 0, syncedAt: note?.syncedAt});
       if (!(await this.pullAll())) {
@@ -73,11 +78,18 @@ export class Sync {
     }
   }
 
+  /** Whether an exchange that has moved records is still going on. */
+  isMoving(): boolean {
+    return this.status.state === 'syncing' && this.status.moved > 0;
+  }
+
   /** False where it had to stop before a record of a newer format. */
   private async pullAll(): Promise<boolean> {
     for (;;) {
       let since = await this.db.turn(readCursor);
       const page = await this.inTime(this.cloud.pull(since));
+      // The last page was being written while this one was fetched.
+      await this.db.saved();
       const records = page.filter(({arrivedAt}) => arrivedAt > since);
       if (records.length === 0) {
         return true;
@@ -88,7 +100,6 @@ export class Sync {
       for (const batch of inBatches(records, RECORDS_PER_BATCH)) {
         const reached = batch[batch.length - 1].arrivedAt;
         await this.db.read(tx => this.takeIn(tx, batch, since, reached));
-        await this.db.saved();
         since = reached;
       }
     }
@@ -106,21 +117,21 @@ export class Sync {
     if ((await readCursor(tx)) === from) {
       tx.put(ROWS.sync, {since: to, syncedAt: this.status.syncedAt});
     }
-    this.report({moved: this.status.moved + records.length});
+    this.count(records.length);
   }
 
   private async pushAll(): Promise<void> {
-    for (;;) {
-      const entries = await this.db.read(takeFromOutbox);
-      if (!entries) {
-        return;
-      }
+    let entries = await this.db.read(takeFromOutbox);
+    while (entries) {
       await this.db.saved();
       for (const batch of inBatches(entries, RECORDS_PER_BATCH)) {
         await this.inTime(this.cloud.push(batch.map(toCloudRecord)));
-        this.report({moved: this.status.moved + batch.length});
+        this.count(batch.length);
       }
-      await this.db.turn(confirmSent);
+      entries = await this.db.read(async tx => {
+        await confirmSent(tx);
+        return takeFromOutbox(tx);
+      });
     }
   }
 
@@ -128,9 +139,17 @@ export class Sync {
     return this.db.timers.within(SYNC_CALL_TIMEOUT_MS, call);
   }
 
+  private count(records: number): void {
+    this.status = {...this.status, moved: this.status.moved + records};
+    if (Math.abs(this.now() - this.reportedAt) >= REREAD_MS) {
+      this.report({});
+    }
+  }
+
   private report(change: Partial<SyncStatus>): void {
     const sync = {...this.status, ...change};
     this.status = sync;
+    this.reportedAt = this.now();
     this.db.show(() => ({sync}));
   }
 }

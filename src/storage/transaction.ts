@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {newId} from '../utils/ids';
 import {BLANK, type Disk} from './disk';
+import type {RowCache} from './rowCache';
 import {ROWS, SNAPSHOT_TO_IMPORT, type Row} from './rows';
 import type {Patch} from './state';
 
@@ -27,11 +28,13 @@ export class Transaction {
 
   constructor(
     private readonly disk: Disk,
-    private readonly cache: ReadonlyMap<string, unknown>,
+    private readonly cache: RowCache,
   ) {}
 
   async get<T>(row: Row<T>): Promise<T | undefined> {
-    await this.load([row]);
+    if (!this.values.has(row.key)) {
+      await this.load([row]);
+    }
     return this.values.get(row.key) as T | undefined;
   }
 

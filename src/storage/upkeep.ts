@@ -32,6 +32,7 @@ export class Upkeep {
   ) {
     const {timers} = db;
     const snapshot = new Snapshot(db, files, now);
+    const sync = cloud && new Sync(db, files, now, cloud);
     this.lull = new Lull(timers);
     this.erasing = new Job(timers, UPKEEP_RETRY, () => eraseDeleted(db, files));
     this.tidying = new Job(timers, UPKEEP_RETRY, async () => {
@@ -39,11 +40,14 @@ export class Upkeep {
       await snapshot
         .import(() => this.paceImport())
         .finally(() => this.onImported());
+      // Between the pages of a long sync, it would read all of it each time.
+      if (sync?.isMoving() && this.hurried === 0) {
+        return SETTLE_MS;
+      }
       await catchUp(db, this.lull.wait);
       return snapshot.renew(this.lull.wait, this.hurried === 0);
     });
-    if (cloud) {
-      const sync = new Sync(db, files, now, cloud);
+    if (sync) {
       this.syncing = new Job(timers, SYNC_RETRY, async () => {
         await sync.exchange();
         return SYNC_POLL_MS;

@@ -78,7 +78,7 @@ const SCENARIOS: Record<string, () => Promise<Scenario>> = {
   },
 
   async restore() {
-    const source = await new Tablet().launchWithSample(CLASS);
+    const source = await new Tablet().launchWithSample({...CLASS, games: 36});
     const file = await source.backUp();
     const tablet = await new Tablet().launch();
     const ada = tablet.addPupil('Ada');

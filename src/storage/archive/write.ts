@@ -1,12 +1,13 @@
 import {FORMAT_VERSION, ROWS_PER_TURN} from '../../config/storage';
 import type {Files} from '../../services/files';
+import type {GameParticipant} from '../../types/game';
 import {grouped, inBatches, present} from '../batches';
 import type {OnStep} from '../catchUp';
 import type {Database} from '../database';
 import {readDerived} from '../derived';
 import type {Entry, EntryOf} from '../entries';
 import {gameIdOf, monthOf, newestFirst} from '../gameIndex';
-import {readGames, readIndex} from '../history';
+import {readIndex, readLogs} from '../history';
 import {isPlayer, readRoster} from '../roster';
 import {ROWS, type Row} from '../rows';
 import type {Transaction} from '../transaction';
@@ -85,6 +86,21 @@ async function listHistory(db: Database, ids: string[], onStep: OnStep) {
   };
 }
 
+async function readLogLines(
+  tx: Transaction,
+  sides: GameParticipant[],
+): Promise<string[]> {
+  await tx.load(sides.map(side => ROWS.logs(side.profileId, side.gameId, 0)));
+  const lines: string[] = [];
+  for (const {profileId, gameId, deviceId, correct, wrong} of sides) {
+    if (await isPlayer(tx, profileId)) {
+      const logs = await readLogs(tx, profileId, gameId, correct + wrong);
+      lines.push(...linesOfLogs(logs, deviceId));
+    }
+  }
+  return lines;
+}
+
 function resultOnly(entry: EntryOf<'game'>): Entry {
   const {game, participant, updatedAt} = entry.value;
   const value = {
@@ -130,23 +146,21 @@ export async function writeArchive(
     await step();
   }
   let gamesLeft = games.reduce((sum, {gameIds}) => sum + gameIds.length, 0);
+  const written: GameParticipant[][] = [];
   for (const {id, gameIds} of games) {
     const rows = gameIds.map(gameId => ROWS.game(id, gameId));
-    for (const entry of present(await db.turn(tx => tx.getAll(rows)))) {
+    const entries = present(await db.turn(tx => tx.getAll(rows)));
+    for (const entry of entries) {
       if (!(await add([lineOf(entry)], --gamesLeft * RESULT_BYTES))) {
         await add([lineOf(resultOnly(entry))]);
       }
     }
+    written.push(entries.map(({value}) => value.participant));
     await step();
   }
-  for (const {id, gameIds} of games) {
+  for (const sides of written) {
     if (complete) {
-      const played = await db.turn(tx => readGames(tx, id, gameIds));
-      await add(
-        played.flatMap(({record, logs}) =>
-          linesOfLogs(logs, record.participant.deviceId),
-        ),
-      );
+      await add(await db.turn(tx => readLogLines(tx, sides)));
     }
     await step();
   }
