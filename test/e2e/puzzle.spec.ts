@@ -52,6 +52,20 @@ async function dropAt(piece, board, point) {
 const slotOf = ({tangram}, kind) =>
   tangram.targets.find(({piece}) => piece === kind);
 
+/** The words are whole on the screen, and next to their subject without covering it. */
+async function expectBeside(words, subject) {
+  await expect(words).toBeInViewport({ratio: 1});
+  const [a, b] = [await words.boundingBox(), await subject.boundingBox()];
+  const gap = Math.max(
+    a.x - b.x - b.width,
+    b.x - a.x - a.width,
+    a.y - b.y - b.height,
+    b.y - a.y - a.height,
+  );
+  expect(gap).toBeGreaterThan(0);
+  expect(gap).toBeLessThan(32);
+}
+
 /** Bare paper, above the cat's tail. */
 function besideTheCat(board) {
   const tail = centroidOf(slotOf(board, 'parallelogram'));
@@ -208,7 +222,7 @@ test('three failed drops offer a hint: this piece, it goes here, turned like thi
     await expect(shown(page, 'Stuck? Try a hint.')).toBeHidden();
     await dropAt(trayPieces(page, kind).first(), board, besideTheCat(board));
   }
-  await expect(shown(page, 'Stuck? Try a hint.')).toBeVisible();
+  await expectBeside(shown(page, 'Stuck? Try a hint.'), button(page, 'Hint'));
 
   await button(page, 'Hint').tap();
   await expect(shown(page, 'Try this piece.')).toBeVisible();
@@ -216,6 +230,10 @@ test('three failed drops offer a hint: this piece, it goes here, turned like thi
 
   await button(page, 'Hint').tap();
   await expectDrawnAt(page.getByTestId('hint-place'), board.spotOf(tail));
+  await expectBeside(
+    shown(page, 'It goes here.'),
+    page.getByTestId('hint-place'),
+  );
   await expect(loosePieces(page, 'parallelogram')).not.toHaveAccessibleName(
     /flipped/,
   );
@@ -229,6 +247,25 @@ test('three failed drops offer a hint: this piece, it goes here, turned like thi
   await dropAt(loosePieces(page, 'parallelogram'), board, tail);
   await expect(placedPieces(page, 'parallelogram')).toHaveCount(1);
   await expect(shown(page, 'Turned like this!')).toBeHidden();
+});
+
+test('a full tray calls for building, and a hint points at its piece wherever the tray is', async ({
+  page,
+}) => {
+  await startPuzzle(page);
+  const puzzle = page.getByRole('group', {name: 'Puzzle'});
+  await expectBeside(shown(puzzle, 'Now build it!'), trayPieces(page).nth(3));
+
+  await button(page, 'Hint').tap();
+  await expect(shown(puzzle, 'Now build it!')).toBeHidden();
+  const trayBeside = {width: 1024, height: 400};
+  for (const size of [SIZES.small, trayBeside]) {
+    await page.setViewportSize(size);
+    await expect(button(page, 'Hint')).toBeInViewport({ratio: 1});
+    await expect(() =>
+      expectBeside(shown(page, 'Try this piece.'), button(page, /, selected$/)),
+    ).toPass({timeout: 5000});
+  }
 });
 
 test('a spare flies from under the finger when a teammate places that piece, and play goes on', async ({

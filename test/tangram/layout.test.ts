@@ -76,11 +76,21 @@ describe('the puzzle’s layout', () => {
     expect(cells.filter(cell => holds(tray, cell))).toHaveLength(7);
   });
 
-  it('puts the tools under a left hand', () => {
-    const right = layOut(750, 600);
-    const left = layOut(750, 600, {leftHanded: true});
-    expect(right.tools[0].x).toBeGreaterThan(right.board.x);
-    expect(left.tools[0].x).toBeLessThan(left.board.x);
+  it.each([
+    [344, 336],
+    [344, 238],
+    [374, 470],
+    [560, 700],
+    [750, 600],
+    [1200, 500],
+  ])('puts turn and flip under the playing hand in %i×%i', (width, height) => {
+    const [right, left] = [false, true].map(leftHanded =>
+      layOut(width, height, {leftHanded})
+        .tools.slice(0, 3)
+        .map(tool => tool.x + tool.width / 2),
+    );
+    expect(Math.min(...right)).toBeGreaterThan(width / 2);
+    expect(Math.max(...left)).toBeLessThan(width / 2);
   });
 
   it('snaps within 8% of the board’s width', () => {

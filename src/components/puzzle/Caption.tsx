@@ -1,38 +1,37 @@
 import {useEffect, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   withDelay,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import {CAPTION_MS} from '../../config/puzzle';
-import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import type {Bounds, Point} from '../../tangram/pieces';
-import {middleOf} from '../../tangram/polygon';
-import {Words} from '../common/Words';
-import {frameOf} from './layout';
+import type {Size} from '../../hooks/useMeasuredSize';
+import type {Advice} from './advice';
+import {Bubble} from './Bubble';
+import type {Grip} from './useTileTouches';
 
 interface CaptionProps {
-  text?: string;
+  advice?: Advice;
   /** The same words show again whenever this changes. */
   occasion: number;
-  board: Bounds;
-  /** What the words are about. They keep to the other end of the board. */
-  subject?: Point;
+  box: Size;
+  grip: SharedValue<Grip | null>;
 }
 
-const TALL_BOARD = 440;
-
-/** A line of help on the board's edge, which fades so that it hides nothing for long. */
+/** A line of help over the board. It soon fades, and makes way for a carried piece. */
 export function Caption({
-  text,
+  advice,
   occasion,
-  board,
-  subject,
+  box,
+  grip,
 }: CaptionProps): ReactElement {
+  const text = advice?.text;
   useAnnouncement(text);
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -41,36 +40,18 @@ export function Caption({
       // Reduced motion would otherwise skip the wait, and with it the words.
       opacity.value = withDelay(CAPTION_MS, withTiming(0), ReduceMotion.Never);
     }
-  }, [text, occasion, opacity]);
-  const fade = useAnimatedStyle(() => ({opacity: opacity.value}));
-  const low = subject !== undefined && subject.y < middleOf(board).y;
+  }, [text, occasion, box, opacity]);
+  const carrying = useDerivedValue(() => grip.value !== null);
+  const fade = useAnimatedStyle(() => ({
+    opacity: carrying.value ? 0 : opacity.value,
+  }));
   return (
     <Animated.View
       role="status"
-      style={[frameOf(board), styles.area, low && styles.low, fade]}>
-      {text !== undefined && (
-        <View style={styles.bubble}>
-          <Words
-            variant={board.height > TALL_BOARD ? 'heading' : 'caption'}
-            color={COLORS.ink}
-            centered>
-            {text}
-          </Words>
-        </View>
-      )}
+      style={[StyleSheet.absoluteFill, styles.area, fade]}>
+      {advice && <Bubble {...advice} box={box} />}
     </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({
-  area: {alignItems: 'center', padding: SPACE.xs, pointerEvents: 'none'},
-  low: {justifyContent: 'flex-end'},
-  bubble: {
-    paddingHorizontal: SPACE.md,
-    paddingVertical: 3,
-    borderRadius: RADIUS.md,
-    borderWidth: 2,
-    borderColor: COLORS.ink,
-    backgroundColor: COLORS.white,
-  },
-});
+const styles = StyleSheet.create({area: {pointerEvents: 'none'}});

@@ -24,7 +24,7 @@ interface MarksProps {
 }
 
 const BADGE_SIZE = 20;
-const BULLSEYE_SIZE = 24;
+export const BULLSEYE_SIZE = 24;
 
 function badgePoint({centre, cell}: Tile, layout: PuzzleLayout): Point {
   const {x, y, width} = layout.cells[cell];

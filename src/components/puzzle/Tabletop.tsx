@@ -6,15 +6,16 @@ import {PIECE_COUNT} from '../../config/limits';
 import {useComfort} from '../../hooks/useComfort';
 import type {Size} from '../../hooks/useMeasuredSize';
 import {slotFor} from '../../tangram/hints';
-import {boundsOf, centroidOf} from '../../tangram/pieces';
-import {offersHint, selectedTile} from '../../tangram/table';
+import {boundsOf} from '../../tangram/pieces';
+import {offersHint} from '../../tangram/table';
 import {isHeld} from '../../tangram/tiles';
 import type {HeldPiece, Tangram} from '../../types/tangram';
+import {adviceFor} from './advice';
 import {Board} from './Board';
 import {Caption} from './Caption';
 import {DragDemo} from './DragDemo';
 import {Handles} from './Handles';
-import {layOutPuzzle, toScreen} from './layout';
+import {layOutPuzzle} from './layout';
 import {Marks} from './Marks';
 import {touchTargetsOf} from './spots';
 import {TileLayer} from './TileLayer';
@@ -23,7 +24,6 @@ import {Tray} from './Tray';
 import {usePuzzleMoves} from './usePuzzleMoves';
 import type {LiveTable} from './useTable';
 import {useTileTouches} from './useTileTouches';
-import {adviceFor} from './wording';
 
 interface TabletopProps {
   box: Size;
@@ -66,7 +66,6 @@ export const Tabletop = memo(function LaidOut({
   const held = tiles.filter(isHeld);
   const untouched = held.length > 0 && tiles.every(({drops}) => drops === 0);
   const demoSlot = showDemo && untouched && slotFor(held[0], guide);
-  const subject = hintedSlots.map(centroidOf)[0] ?? selectedTile(table)?.centre;
   return (
     <>
       <GestureDetector gesture={gesture}>
@@ -95,7 +94,6 @@ export const Tabletop = memo(function LaidOut({
           <Handles
             tangram={tangram}
             table={table}
-
             layout={layout}
             onTile={moves.onTile}
             onSlot={moves.onSlot}
@@ -110,10 +108,10 @@ export const Tabletop = memo(function LaidOut({
         onTool={moves.onTool}
       />
       <Caption
-        text={adviceFor(t, table)}
+        advice={adviceFor(t, table, layout)}
         occasion={table.misses}
-        board={layout.board}
-        subject={subject && toScreen(layout, subject)}
+        box={box}
+        grip={grip}
       />
     </>
   );

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {PIECE_COUNT} from '../../config/limits';
-import {COLORS, RADIUS, SPACE} from '../../config/tokens';
+import {COLORS, RADIUS, SPACE, TOUCH_SIZE} from '../../config/tokens';
 import {middleOf, squareAround} from '../../tangram/polygon';
 import {selectedTile, type Table} from '../../tangram/table';
 import {isHeld} from '../../tangram/tiles';
@@ -31,7 +31,11 @@ export function Tray({
     <>
       <View style={[frameOf(tray), styles.tray, {borderColor: edge}]}>
         {explains && (
-          <Words variant="caption" color={soft} centered numberOfLines={2}>
+          <Words
+            variant={cells[0].width > TOUCH_SIZE ? 'heading' : 'caption'}
+            color={soft}
+            centered
+            numberOfLines={2}>
             {t(
               placedCount < PIECE_COUNT
                 ? 'puzzle.emptyTray'

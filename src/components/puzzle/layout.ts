@@ -1,7 +1,7 @@
 import type {ViewStyle} from 'react-native';
 import {PIECE_COUNT} from '../../config/limits';
 import {ROOMY_BOARD, SNAP_SHARE} from '../../config/puzzle';
-import {TOUCH_SIZE} from '../../config/tokens';
+import {SPACE, TOUCH_SIZE} from '../../config/tokens';
 import type {Size} from '../../hooks/useMeasuredSize';
 import type {Ground} from '../../tangram/aim';
 import type {Bounds, Point} from '../../tangram/pieces';
@@ -26,10 +26,12 @@ interface Zones {
 }
 
 /** A box this size each way is a tablet's, and affords larger controls. */
-const LARGE_BOX = 480;
+export const LARGE_BOX = 480;
 const SMALL = {cell: TOUCH_SIZE, tool: TOUCH_SIZE, gap: 6, spacing: 0};
 const LARGE = {cell: 68, tool: 60, gap: 12, spacing: 8};
 const TRAY_PADDING = 2;
+/** The first tools turn and flip. */
+const POSING_TOOLS = 3;
 
 /** The catalogue's figures are a little wider than tall, on the whole. */
 const BEST_ASPECT = 1.15;
@@ -123,6 +125,33 @@ function spread(zone: Bounds, count: number, side: number): Bounds[] {
   );
 }
 
+/**
+ * A row of their own puts turn and flip at the playing hand's end, and the
+ * tools that are seldom wanted at the other, out of a thumb's way.
+ */
+function toolsByHand(
+  row: Bounds,
+  count: number,
+  {tool, gap}: typeof SMALL,
+  leftHanded: boolean,
+): Bounds[] {
+  const step = tool + gap + SPACE.xs;
+  const run = (length: number, atLeft: boolean) =>
+    Array.from({length}, (_, index) => ({
+      x:
+        row.x +
+        index * step +
+        (atLeft ? 0 : row.width - tool - (length - 1) * step),
+      y: row.y,
+      width: tool,
+      height: tool,
+    }));
+  return [
+    ...run(POSING_TOOLS, leftHanded),
+    ...run(count - POSING_TOOLS, !leftHanded),
+  ];
+}
+
 export function layOutPuzzle(
   box: Size,
   figure: Bounds,
@@ -147,7 +176,10 @@ export function layOutPuzzle(
       PIECE_COUNT,
       Math.min(sizes.cell, box.width / PIECE_COUNT),
     ),
-    tools: spread(tools, toolCount, sizes.tool),
+    tools:
+      tools.width === box.width
+        ? toolsByHand(tools, toolCount, sizes, leftHanded)
+        : spread(tools, toolCount, sizes.tool),
     unit,
     origin: {
       x: middleOf(board).x - middleOf(figure).x * unit,

@@ -1,7 +1,6 @@
 import type {TFunction} from 'i18next';
 import {boundsOf, centroidOf} from '../../tangram/pieces';
 import {plainPose, type Pose} from '../../tangram/poses';
-import {offersHint, type Table} from '../../tangram/table';
 import {isHeld, type Tile} from '../../tangram/tiles';
 import type {Placement, Tangram} from '../../types/tangram';
 
@@ -37,18 +36,4 @@ export function describeSlot(
   const row = Math.floor((3 * (y - figure.y)) / figure.height);
   const column = Math.floor((3 * (x - figure.x)) / figure.width);
   return t(`puzzle.slot.${AREAS[row][column]}`, {pose: describePose(t, slot)});
-}
-
-/** The one sentence of help that applies now, if any does. */
-export function adviceFor(t: TFunction, table: Table): string | undefined {
-  if (table.correction) {
-    return t(`puzzle.correction.${table.correction}`);
-  }
-  if (offersHint(table)) {
-    return t('puzzle.hintOffer');
-  }
-  const {hint, selectedId} = table;
-  return hint && hint.id === selectedId
-    ? t(`puzzle.hint.step${hint.step}`)
-    : undefined;
 }
