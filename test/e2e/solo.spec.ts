@@ -73,6 +73,7 @@ test('check 4: a right answer earns one piece, and a wrong one teaches and earns
   await expect(page.getByTestId('answered')).toHaveText(
     missed.text.replace('?', String(missed.blank)),
   );
+  await expect(shown(page, `You said ${wrongValue(missed)}`)).toBeVisible();
   await expect(shown(page, 'Good try! Take a look.')).toBeVisible();
   expect((await readQuestion(page)).text).not.toBe(missed.text);
   await expect(trayPieces(page)).toHaveCount(1);

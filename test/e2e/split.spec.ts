@@ -133,7 +133,7 @@ test('leaving asks first, and the game can be finished later or ended now', asyn
   await expect(score(sam)).toHaveText('0');
 
   await button(mia, 'Leave game').tap();
-  await button(page, 'End game').tap();
+  await button(page, 'End and see scores').tap();
   await expect(shown(page, 'Good practice!')).toBeVisible();
   await expect(resultOf(page, 'Mia')).toContainText('22');
   await expect(resultOf(page, 'Sam')).toBeVisible();

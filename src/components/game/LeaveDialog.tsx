@@ -1,8 +1,10 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Flag from 'lucide-react-native/icons/flag';
-import House from 'lucide-react-native/icons/house';
 import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../../config/tokens';
 import type {Match} from '../../game';
 import {Dialog} from '../common/Dialog';
 import {Pill} from '../common/Pill';
@@ -37,10 +39,22 @@ export function LeaveDialog({
         label={t('game.stop.stay')}
         onPress={onStay}
       />
+      <View style={styles.way}>
+        <Pill icon={Bookmark} label={t('game.stop.later')} onPress={onLeave} />
+        <Words variant="caption" soft centered>
+          {t('game.stop.laterHint')}
+        </Words>
+      </View>
       {hasResults && (
-        <Pill icon={Flag} label={t('game.stop.end')} onPress={end} />
+        <View style={styles.way}>
+          <Pill icon={Flag} label={t('game.stop.end')} onPress={end} />
+          <Words variant="caption" soft centered>
+            {t('game.stop.endHint')}
+          </Words>
+        </View>
       )}
-      <Pill icon={House} label={t('game.stop.later')} onPress={onLeave} />
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({way: {gap: SPACE.xs}});

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {neededBy} from '../../game';
 import {useComfort} from '../../hooks/useComfort';
@@ -28,7 +27,6 @@ export function PlayArea({
   paused,
   onLeave,
 }: PlayAreaProps): ReactElement {
-  const {t} = useTranslation();
   const {match, profile} = useSide();
   const {leftHanded} = useComfort();
   const {view, show, setTouching} = useToggledView();
@@ -44,10 +42,8 @@ export function PlayArea({
     <View style={[styles.fill, {gap}, arrangement === 'beside' && row]}>
       <View style={[styles.desk, {gap, width: deskWidth}]}>
         <PlayerBar
-          note={
-            assignment?.progressLabel ??
-            (hasAllPieces && !toggled ? t('game.allPieces') : undefined)
-          }
+          note={assignment?.progressLabel}
+          timeToBuild={hasAllPieces && !toggled && !assignment}
           toggle={toggled && <ViewToggle view={view} onShow={show} />}
           onLeave={onLeave}
         />

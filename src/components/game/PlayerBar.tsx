@@ -5,11 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, RADIUS, SPACE, TOUCH_SIZE} from '../../config/tokens';
 import {scoreOf} from '../../game';
+import {useComfort} from '../../hooks/useComfort';
 import {useMatchState} from '../../hooks/useMatchState';
 import {RoundButton} from '../common/RoundButton';
 import {useSurfaceColors} from '../common/surface';
 import {Words} from '../common/Words';
 import {Portrait} from '../profile/Portrait';
+import {Pulse} from '../puzzle/Pulse';
 import {PieceMeter} from './PieceMeter';
 import {usePieces, useSide} from './side';
 
@@ -32,25 +34,45 @@ function OwnPieces(): ReactElement {
   return <PieceMeter {...usePieces()} />;
 }
 
+function BuildCue(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Pulse>
+      <Words
+        variant="title"
+        color={COLORS.sun}
+        allowFontScaling={false}
+        style={styles.cue}>
+        {t('game.allPieces')}
+      </Words>
+    </Pulse>
+  );
+}
+
 interface PlayerBarProps {
   /** A few words over the piece meter. */
   note?: string;
-  /** Takes the place of the piece meter. */
+  /** Every piece is earned, and the meter gives way to a call to place them. */
+  timeToBuild?: boolean;
+  /** Takes the place of the piece meter, on the side of the playing hand. */
   toggle?: ReactNode;
   onLeave(): void;
 }
 
 export const PlayerBar = memo(function Bar({
   note,
+  timeToBuild,
   toggle,
   onLeave,
 }: PlayerBarProps): ReactElement {
   const {t} = useTranslation();
   const {profile} = useSide();
+  const {leftHanded} = useComfort();
   const {well} = useSurfaceColors();
   return (
     <View style={styles.bar}>
       <RoundButton icon={X} label={t('game.leave')} onPress={onLeave} />
+      {leftHanded && toggle}
       <View style={[styles.plate, {backgroundColor: well}]}>
         <Portrait avatar={profile.avatar} size={40} />
         <View style={styles.who}>
@@ -77,10 +99,10 @@ export const PlayerBar = memo(function Bar({
               {note}
             </Words>
           )}
-          {!toggle && <OwnPieces />}
+          {timeToBuild ? <BuildCue /> : !toggle && <OwnPieces />}
         </View>
       </View>
-      {toggle}
+      {!leftHanded && toggle}
     </View>
   );
 });
@@ -100,5 +122,6 @@ const styles = StyleSheet.create({
   // Two lines still fit the bar at the largest text size.
   small: {lineHeight: 16},
   score: {lineHeight: 20},
+  cue: {fontSize: 22},
   progress: {alignItems: 'flex-end', paddingRight: SPACE.xs},
 });

@@ -109,7 +109,12 @@ export function QuestionDesk({
         />
       </View>
       {result && !result.correct ? (
-        <MissBox question={question} hasty={result.haste > 1} layout={layout} />
+        <MissBox
+          question={question}
+          given={result.given}
+          hasty={result.haste > 1}
+          layout={layout}
+        />
       ) : (
         keys
       )}

@@ -17,8 +17,8 @@ interface ViewTabProps {
   label: string;
   icon: Icon;
   chosen: boolean;
-  /** Asks to be pressed next. */
-  calling?: boolean;
+  /** Words that ask for it to be pressed next. */
+  call?: string;
   count?: number;
   onPress(): void;
 }
@@ -27,11 +27,11 @@ function ViewTab({
   label,
   icon: Glyph,
   chosen,
-  calling = false,
+  call,
   count = 0,
   onPress,
 }: ViewTabProps): ReactElement {
-  const resting: Tone = calling ? 'sun' : 'quiet';
+  const resting: Tone = call ? 'sun' : 'quiet';
   const {face, ink} = useTone(chosen ? 'lilac' : resting);
   return (
     <Springy
@@ -39,10 +39,21 @@ function ViewTab({
       aria-selected={chosen}
       label={label}
       onPress={onPress}
-      style={[styles.tab, face]}>
-      <Pulse active={calling && !chosen} style={styles.content}>
-        <Glyph size={26} color={ink} strokeWidth={2.5} />
-        {count > 0 && (
+      style={[styles.tab, call !== undefined && styles.calling, face]}>
+      <Pulse active={call !== undefined} style={styles.content}>
+        {call ? (
+          <Words
+            variant="strong"
+            color={ink}
+            centered
+            allowFontScaling={false}
+            style={styles.call}>
+            {call}
+          </Words>
+        ) : (
+          <Glyph size={26} color={ink} strokeWidth={2.5} />
+        )}
+        {count > 0 && !call && (
           <View style={styles.count}>
             <Words variant="strong" color={COLORS.ink} allowFontScaling={false}>
               {count}
@@ -89,7 +100,11 @@ export function ViewToggle({view, onShow}: ViewToggleProps): ReactElement {
         label={t('game.toggle.puzzle', {count: waiting})}
         icon={Shapes}
         chosen={view === 'puzzle'}
-        calling={placed.length + waiting === PIECE_COUNT}
+        call={
+          placed.length + waiting === PIECE_COUNT && view === 'question'
+            ? t('game.allPieces')
+            : undefined
+        }
         count={waiting}
         onPress={() => onShow('puzzle')}
       />
@@ -105,6 +120,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.md,
   },
+  calling: {flex: 2.5},
+  call: {maxWidth: 92, lineHeight: 17},
   content: {flexDirection: 'row', alignItems: 'center', gap: SPACE.xs},
   count: {
     width: 24,

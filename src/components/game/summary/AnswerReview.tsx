@@ -41,7 +41,7 @@ const AnswerRow = memo(function Row({log}: AnswerRowProps): ReactElement {
         <MathSentence question={log} revealed width={190} height={28} />
         {!correct && (
           <Words variant="caption" color={COLORS.amber}>
-            {t('game.review.given', {given})}
+            {t('game.given', {given})}
           </Words>
         )}
       </View>

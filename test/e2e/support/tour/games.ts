@@ -56,9 +56,12 @@ export async function solo(guide: Guide): Promise<void> {
     await guide.stop('miss large numbers', score(page));
   });
   await earnPieces(page);
+  await guide.stop('full tray', openQuestion(page));
   await placePiece(page);
-  await tap(page, 'Hint', 'Hint');
-  await guide.stop('hint', openQuestion(page));
+  for (const step of ['piece', 'place', 'turn']) {
+    await tap(page, 'Hint');
+    await guide.stop(`hint ${step}`, openQuestion(page));
+  }
   await lingering(page, PEEL_MS, async () => {
     await placeTrayPieces(page);
     await guide.stop('solved', heading(page, 'A sticker for you!'));
@@ -85,10 +88,12 @@ export async function split(guide: Guide): Promise<void> {
     await answerWrongly(far);
     await guide.stop('puzzle and miss', silhouette(near));
   });
-  await solvePuzzle(near, 5);
+  await earnPieces(near, 5);
+  await guide.stop('full tray', openQuestion(near));
+  await solvePuzzle(near, 0);
   await guide.stop('one finished', shown(page, /Cheer your friend on/));
   await button(far, 'Leave game').tap();
   await guide.stop('leave', page.getByRole('dialog'));
-  await tap(page, 'End game');
+  await tap(page, 'End and see scores');
   await guide.longStop('summary', shown(page, 'Maya wins!'));
 }
