@@ -1,4 +1,5 @@
 import {wifiSwitch} from '../../dev/switches';
+import {textFaults} from './support/audit';
 import {
   button,
   choice,
@@ -6,6 +7,7 @@ import {
   flip,
   reload,
   shown,
+  SIZES,
   test,
 } from './support/device';
 import {
@@ -81,6 +83,36 @@ test('check 7: with a host and five joined players, the seventh sees "Game full"
   await button(host, 'Start').tap();
   await expect(openQuestion(first)).toHaveCount(2);
   await expect(rival(late, 'Zoë')).toBeVisible();
+});
+
+test('a small phone with five rivals keeps its board wide, and says who is disconnected', async ({
+  context,
+}) => {
+  const [sam, first, second, kim] = await devicesOf(context, [
+    'Sam',
+    'Mia+Leo',
+    'Zoë+Ali',
+    'Kim',
+  ]);
+  await hostRoom(sam, ['Sam']);
+  await joinRoom(first, ['Mia', 'Leo']);
+  await joinRoom(second, ['Zoë', 'Ali']);
+  await joinRoom(kim, ['Kim']);
+  await button(sam, 'Start').tap();
+  await openQuestion(kim).waitFor();
+  await flip(kim, wifiSwitch('Kim'), 'off');
+  const systemBars = 48;
+  await sam.setViewportSize({
+    ...SIZES.small,
+    height: SIZES.small.height - systemBars,
+  });
+
+  await expect(shown(sam, 'disconnected')).toBeVisible({timeout: 40_000});
+  await expect(rival(sam, 'Kim')).toHaveAccessibleName(/disconnected/);
+  await expect(shown(sam, '0/7')).toHaveCount(4);
+  expect(await sam.evaluate(textFaults, '')).toEqual([]);
+  const board = await sam.getByTestId('board').boundingBox();
+  expect(board.width).toBeGreaterThanOrEqual(320);
 });
 
 test('check 8: a square goes to a teammate, not an opponent, and the team wins together', async ({

@@ -14,6 +14,8 @@ export interface PanelLayout {
 
 /** The least that holds a bar, a card, two rows of keys and a full board. */
 const STACKED_HEIGHT = 516;
+/** Below this, the board needs every point to keep the panel's whole width. */
+const TIGHT_HEIGHT = 560;
 /** From here on the question stops growing and the board takes the rest. */
 const ROOMY_HEIGHT = 1000;
 const BESIDE_WIDTH = 680;
@@ -28,9 +30,9 @@ function catIn(room: number): number {
 function stacked({width, height}: Size): PanelLayout {
   const growth = Math.min(
     1,
-    (height - STACKED_HEIGHT) / (ROOMY_HEIGHT - STACKED_HEIGHT),
+    Math.max(0, height - TIGHT_HEIGHT) / (ROOMY_HEIGHT - TIGHT_HEIGHT),
   );
-  const cardHeight = Math.round(LEAST_CARD + 80 * growth ** 1.2);
+  const cardHeight = Math.round(LEAST_CARD + 80 * growth ** 1.1);
   return {
     arrangement: 'stacked',
     gap: Math.round(SPACE.xs + SPACE.sm * growth),

@@ -37,7 +37,13 @@ export function NetworkGame({
       notice={
         trouble?.notice ??
         (!over && (
-          <Notice icon={Hourglass} message={t('together.game.othersPlaying')} />
+          <>
+            <Notice
+              icon={Hourglass}
+              message={t('together.game.othersPlaying')}
+            />
+            <RivalStrip match={match} />
+          </>
         ))
       }
       actions={actions}

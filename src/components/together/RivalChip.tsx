@@ -20,26 +20,39 @@ const MARKS = {
 };
 export type Standing = keyof typeof MARKS;
 
-interface RivalChipProps {
+export const CHIP_SIZES = {
+  tight: {face: 22, variant: 'caption'},
+  usual: {face: 28, variant: 'caption'},
+  roomy: {face: 40, variant: 'strong'},
+} as const;
+
+export interface Rival {
+  profileId: string;
   name: string;
   avatar: Avatar;
   placed: number;
   standing: Standing;
   teamColor?: string;
+}
+
+interface RivalChipProps extends Rival {
+  size: keyof typeof CHIP_SIZES;
   /** There is room for the name, or for "disconnected". */
   worded: boolean;
 }
 
-export const RivalChip = memo(function Rival({
+export const RivalChip = memo(function Chip({
   name,
   avatar,
   placed,
   standing,
   teamColor,
+  size,
   worded,
 }: RivalChipProps): ReactElement {
   const {t} = useTranslation();
   const {edge} = useSurfaceColors();
+  const {face, variant} = CHIP_SIZES[size];
   const mark = MARKS[standing];
   const away = standing === 'away';
   const label = t(`together.rivals.${standing}`, {name, placed});
@@ -65,19 +78,26 @@ export const RivalChip = memo(function Rival({
         ]}
       />
       <View style={away && styles.faded}>
-        <Portrait avatar={avatar} size={28} />
+        <Portrait avatar={avatar} size={face} />
       </View>
       {mark && (
-        <View style={[styles.mark, {backgroundColor: mark.ground}]}>
+        <View
+          style={[
+            styles.mark,
+            {left: face - 12, backgroundColor: mark.ground},
+          ]}>
           <mark.Glyph size={11} color={COLORS.ink} strokeWidth={3} />
         </View>
       )}
       {worded && (
-        <Words variant="caption" numberOfLines={1} style={styles.name}>
+        <Words variant={variant} numberOfLines={1} style={styles.name}>
           {away ? t('together.rivals.disconnected') : name}
         </Words>
       )}
-      <Words variant="caption" style={styles.count}>
+      <Words
+        variant={variant}
+        allowFontScaling={worded}
+        style={[styles.count, size === 'tight' && styles.close]}>
         {t('together.rivals.count', {placed})}
       </Words>
     </View>
@@ -102,11 +122,11 @@ const styles = StyleSheet.create({
   faded: {opacity: 0.45},
   mark: {
     position: 'absolute',
-    left: 17,
     bottom: 0,
     padding: 2,
     borderRadius: RADIUS.pill,
   },
   name: {flexShrink: 1, marginHorizontal: 6},
   count: {marginLeft: 'auto', marginRight: SPACE.xs + 2},
+  close: {marginRight: 2},
 });

@@ -13,14 +13,18 @@ import {
 } from '../../game';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useMatchState} from '../../hooks/useMatchState';
+import {useMeasuredWidth} from '../../hooks/useMeasuredWidth';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {Words} from '../common/Words';
-import {RivalChip, type Standing} from './RivalChip';
+import {AwayChip} from './AwayChip';
+import {CHIP_SIZES, RivalChip, type Rival, type Standing} from './RivalChip';
 
-/** The width of a chip without words, and what a name or "disconnected" adds. */
-const BARE_CHIP = 68;
+/** The width that a count, a name or "disconnected" adds to a chip's face. */
+const COUNT = 40;
 const NAME = 40;
-const DISCONNECTED = 92;
+const DISCONNECTED = 110;
+/** The least that a face and a count take. */
+const TIGHT_CHIP = 55;
 
 function standingOf(
   rival: Player,
@@ -38,6 +42,19 @@ function standingOf(
     : 'rival';
 }
 
+function rivalsOf(state: GameState, match: Match): Rival[] {
+  return contestants(state)
+    .filter(({profileId}) => !match.profileIds.includes(profileId))
+    .map(player => ({
+      profileId: player.profileId,
+      name: player.name,
+      avatar: player.avatar,
+      placed: boardOf(state, player.profileId).placed.length,
+      standing: standingOf(player, state, match),
+      teamColor: state.teams.find(({id}) => id === player.teamId)?.color,
+    }));
+}
+
 interface RivalStripProps {
   match: Match;
   /** Shown in place of the rivals, whose progress is then out of date. */
@@ -47,16 +64,24 @@ interface RivalStripProps {
 /** How far the players on other devices have come. */
 export function RivalStrip({match, trouble}: RivalStripProps): ReactElement {
   const {t} = useTranslation();
-  const {width} = useScreenSize();
+  const screen = useScreenSize();
+  const [width, measure] = useMeasuredWidth(screen.width - 2 * SPACE.sm);
+  // A phone, or a tablet that two share, has no height to spare.
+  const usualSize =
+    screen.tablet && match.profileIds.length < 2 ? 'roomy' : 'usual';
+  const height = CHIP_SIZES[usualSize].face + SPACE.xs;
   const state = useMatchState(match, whole => whole);
   useAnnouncement(trouble);
 
   if (trouble) {
     return (
-      <View role="status" style={[styles.strip, styles.trouble]}>
+      <View
+        role="status"
+        onLayout={measure}
+        style={[styles.strip, styles.trouble, {height}]}>
         <WifiOff size={18} color={COLORS.ink} strokeWidth={2.5} />
         <Words
-          variant="caption"
+          variant={CHIP_SIZES[usualSize].variant}
           color={COLORS.ink}
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -67,43 +92,37 @@ export function RivalStrip({match, trouble}: RivalStripProps): ReactElement {
     );
   }
 
-  const rivals = contestants(state).filter(
-    ({profileId}) => !match.profileIds.includes(profileId),
-  );
-  const away = rivals.filter(
-    ({presence}) => presence === 'disconnected',
-  ).length;
-  const spare =
-    width - 2 * SPACE.sm - rivals.length * BARE_CHIP - away * DISCONNECTED;
+  const rivals = rivalsOf(state, match);
+  const present = rivals.filter(({standing}) => standing !== 'away');
+  const away = rivals.filter(({standing}) => standing === 'away');
+  const bare = CHIP_SIZES[usualSize].face + COUNT;
+  const spare = width - rivals.length * bare - away.length * DISCONNECTED;
+  const crowded = spare < 0 && away.length > 0;
+  const shared = away.length * CHIP_SIZES.tight.face + DISCONNECTED;
+  const tight = crowded && width < present.length * bare + shared;
   return (
     <View
       role="group"
       aria-label={t('together.rivals.title')}
-      style={styles.strip}>
-      {rivals.map(rival => {
-        const standing = standingOf(rival, state, match);
-        return (
-          <RivalChip
-            key={rival.profileId}
-            name={rival.name}
-            avatar={rival.avatar}
-            placed={boardOf(state, rival.profileId).placed.length}
-            standing={standing}
-            teamColor={state.teams.find(({id}) => id === rival.teamId)?.color}
-            worded={
-              spare >= (standing === 'away' ? 0 : (rivals.length - away) * NAME)
-            }
-          />
-        );
-      })}
+      onLayout={measure}
+      style={[styles.strip, {height}]}>
+      {(crowded ? present : rivals).map(rival => (
+        <RivalChip
+          key={rival.profileId}
+          {...rival}
+          size={tight ? 'tight' : usualSize}
+          worded={rival.standing === 'away' || spare >= present.length * NAME}
+        />
+      ))}
+      {crowded && (
+        <AwayChip rivals={away} room={width - present.length * TIGHT_CHIP} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // All the height that a small phone's game screen has left.
   strip: {
-    height: 32,
     flexDirection: 'row',
     justifyContent: 'center',
     gap: SPACE.xs,
