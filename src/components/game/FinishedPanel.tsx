@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SPACE, TOUCH_SIZE} from '../../config/tokens';
 import type {Size} from '../../hooks/useMeasuredSize';
+import {useScreenSize} from '../../hooks/useScreenSize';
 import type {Placement} from '../../types/tangram';
 import {Words} from '../common/Words';
 import {StickerArt} from '../rewards/StickerArt';
@@ -21,6 +22,7 @@ export function FinishedPanel({
   onLeave,
 }: FinishedPanelProps): ReactElement {
   const {t} = useTranslation();
+  const roomy = useScreenSize().tablet;
   return (
     <>
       <PlayerBar onLeave={onLeave} />
@@ -30,8 +32,12 @@ export function FinishedPanel({
           size={Math.min(size.width * 0.42, (size.height - TOUCH_SIZE) * 0.8)}
         />
         <View style={styles.words}>
-          <Words variant="title">{t('game.finished.title')}</Words>
-          <Words soft>{t('game.finished.message')}</Words>
+          <Words variant={roomy ? 'hero' : 'title'}>
+            {t('game.finished.title')}
+          </Words>
+          <Words variant={roomy ? 'heading' : 'body'} soft>
+            {t('game.finished.message')}
+          </Words>
         </View>
       </View>
     </>
@@ -47,5 +53,5 @@ const styles = StyleSheet.create({
     gap: SPACE.lg,
     paddingHorizontal: SPACE.sm,
   },
-  words: {flexShrink: 1, maxWidth: 280, gap: SPACE.xs},
+  words: {flexShrink: 1, maxWidth: 360, gap: SPACE.xs},
 });

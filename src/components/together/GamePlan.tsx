@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {findTangram} from '../../config/catalogue';
 import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import {useFigureName} from '../../hooks/useFigureName';
+import {useScreenSize} from '../../hooks/useScreenSize';
 import type {Lobby} from '../../network/lobby';
 import {Card} from '../common/Card';
 import {Chip} from '../common/Chip';
@@ -64,6 +65,7 @@ export function GamePlan({
 }: GamePlanProps): ReactElement {
   const {t} = useTranslation();
   const nameOf = useFigureName();
+  const {tablet, landscape} = useScreenSize();
   const tangram = findTangram(tangramId);
   return (
     <Card
@@ -79,7 +81,7 @@ export function GamePlan({
             <FigureArt
               placements={tangram.targets}
               look="silhouette"
-              size={48}
+              size={tablet && landscape ? 96 : 48}
             />
           </View>
           <View style={styles.fill}>

@@ -8,11 +8,11 @@ import {canStart, type LobbySeat} from '../../network/lobby';
 import {Notice} from '../common/Notice';
 import {Pill} from '../common/Pill';
 import {Words} from '../common/Words';
-import {Columns} from '../layout/Columns';
 import {Page} from '../layout/Page';
 import {FigureChooser} from '../rewards/FigureChooser';
 import {GamePlan} from './GamePlan';
 import {RoomBanner} from './RoomBanner';
+import {RoomLayout} from './RoomLayout';
 import {SeatList} from './SeatList';
 import {TeamDialog} from './TeamDialog';
 import {WifiGate} from './WifiGate';
@@ -89,14 +89,12 @@ export function LobbyPage({
           {blocked && (
             <Notice kind="warning" message={t('together.room.blocked')} />
           )}
-          <Columns
-            first={
-              <>
-                <RoomBanner host={ownHost} code={code} seats={lobby.seats} />
-                {plan}
-              </>
+          <RoomLayout
+            banner={
+              <RoomBanner host={ownHost} code={code} seats={lobby.seats} />
             }
-            second={seats}
+            plan={plan}
+            seats={seats}
           />
           {moving && (
             <TeamDialog

@@ -2,9 +2,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {PLAYERS_PER_DEVICE} from '../../config/limits';
+import {SPACE} from '../../config/tokens';
 import {useProfilesByName} from '../../hooks/useProfilesByName';
+import {useScreenSize} from '../../hooks/useScreenSize';
 import {EmptyState} from '../common/EmptyState';
 import {Notice} from '../common/Notice';
 import {Pill} from '../common/Pill';
@@ -32,6 +34,7 @@ export function PlayerChoice({
   const {t} = useTranslation();
   const screens = useScreens();
   const profiles = useProfilesByName();
+  const {tablet} = useScreenSize();
   const [picked, setPicked] = useState<string[]>();
   const [refused, setRefused] = useState(false);
   const tooFew = profiles.length < least;
@@ -88,8 +91,8 @@ export function PlayerChoice({
           {newProfile}
         </EmptyState>
       ) : (
-        <>
-          <Words soft centered>
+        <View style={[styles.choice, tablet && styles.centred]}>
+          <Words variant={tablet ? 'heading' : 'body'} soft centered>
             {t(least === 2 ? pairHint : 'together.players.pickHere')}
           </Words>
           <ProfileGrid
@@ -98,10 +101,14 @@ export function PlayerChoice({
             onPress={({id}) => toggle(id)}
           />
           {newProfile}
-        </>
+        </View>
       )}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({newProfile: {alignSelf: 'center'}});
+const styles = StyleSheet.create({
+  choice: {gap: SPACE.lg},
+  centred: {marginVertical: 'auto'},
+  newProfile: {alignSelf: 'center'},
+});

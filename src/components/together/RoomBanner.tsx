@@ -16,8 +16,8 @@ interface FacesProps {
 
 /** Shows each arrival even on a phone, where the list of players is out of view. */
 function Faces({seats}: FacesProps): ReactElement {
-  const {width, tablet} = useScreenSize();
-  const size = Math.min(64, width / (tablet ? 16 : 8.5));
+  const {width, landscape} = useScreenSize();
+  const size = landscape ? Math.min(64, width / 16) : width / 8.5;
   return (
     <View style={styles.faces}>
       {Array.from({length: PLAYERS_PER_GAME}, (_, index) =>
@@ -44,13 +44,14 @@ export function RoomBanner({host, code, seats}: RoomBannerProps): ReactElement {
   const {t} = useTranslation();
   const {tablet, landscape} = useScreenSize();
   const name = useRoomName(host);
-  const roomy = tablet && landscape;
+  const upright = tablet && !landscape;
+  const variant = tablet ? 'hero' : 'title';
   return (
-    <Card paper style={styles.banner}>
-      <View style={styles.sign}>
-        <RoomPicture host={host} size={roomy ? 160 : 84} />
-        <View style={styles.words}>
-          <Words variant={roomy ? 'hero' : 'title'} role="heading">
+    <Card paper style={upright ? styles.poster : styles.banner}>
+      <View style={[styles.sign, upright && styles.centred]}>
+        <RoomPicture host={host} size={tablet ? 160 : 84} />
+        <View style={[styles.words, !upright && styles.fill]}>
+          <Words variant={variant} role="heading">
             {name}
           </Words>
           {code !== undefined && (
@@ -65,7 +66,7 @@ export function RoomBanner({host, code, seats}: RoomBannerProps): ReactElement {
                 {t('together.room.code')}
               </Words>
               <Words
-                variant={roomy ? 'hero' : 'title'}
+                variant={variant}
                 color={COLORS.violet}
                 style={styles.code}>
                 {code}
@@ -81,8 +82,11 @@ export function RoomBanner({host, code, seats}: RoomBannerProps): ReactElement {
 
 const styles = StyleSheet.create({
   banner: {padding: SPACE.md},
+  poster: {paddingHorizontal: SPACE.xxl, gap: SPACE.lg},
   sign: {flexDirection: 'row', alignItems: 'center', gap: SPACE.lg},
-  words: {flex: 1, gap: SPACE.xs},
+  centred: {justifyContent: 'center', gap: SPACE.xxl},
+  words: {flexShrink: 1, gap: SPACE.xs},
+  fill: {flex: 1},
   code: {letterSpacing: 2},
   faces: {flexDirection: 'row', justifyContent: 'space-between'},
   free: {

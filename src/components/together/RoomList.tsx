@@ -1,4 +1,5 @@
 import LogIn from 'lucide-react-native/icons/log-in';
+import Wifi from 'lucide-react-native/icons/wifi';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -15,23 +16,28 @@ import {RoomPicture, useRoomName} from './RoomPicture';
 
 interface RoomTileProps {
   host: string;
+  /** It is the only room found. */
+  alone: boolean;
   onPress(): void;
 }
 
 /** The whole card is the button. Its pill only says what a tap will do. */
-function RoomTile({host, onPress}: RoomTileProps): ReactElement {
+function RoomTile({host, alone, onPress}: RoomTileProps): ReactElement {
   const {t} = useTranslation();
   const {face, ink} = useTone('mint');
-  const {tablet, landscape} = useScreenSize();
-  const roomy = tablet && landscape;
+  const {tablet} = useScreenSize();
+  const poster = tablet && alone;
+  const listed = tablet ? 128 : 96;
   const room = useRoomName(host);
   return (
     <Springy label={t('together.join.room', {room})} onPress={onPress}>
-      <Card paper style={styles.tile}>
-        <RoomPicture host={host} size={roomy ? 152 : 96} />
-        <View style={styles.words}>
-          <Words variant={roomy ? 'hero' : 'title'}>{room}</Words>
-          <View style={[styles.join, face]}>
+      <Card paper style={poster ? styles.poster : styles.tile}>
+        <RoomPicture host={host} size={poster ? 260 : listed} />
+        <View style={poster ? styles.beneath : styles.words}>
+          <Words variant={tablet ? 'hero' : 'title'} centered={poster}>
+            {room}
+          </Words>
+          <View style={[styles.join, poster && styles.bigJoin, face]}>
             <LogIn size={22} color={ink} strokeWidth={2.5} />
             <Words variant="heading" color={ink}>
               {t('together.players.join')}
@@ -47,11 +53,7 @@ interface RoomListProps extends ReturnType<typeof useRooms> {
   onChoose(address: Address): void;
 }
 
-export function RoomList({
-  rooms,
-  overdue,
-  onChoose,
-}: RoomListProps): ReactElement {
+function Found({rooms, overdue, onChoose}: RoomListProps): ReactElement {
   const {t} = useTranslation();
   if (rooms.length === 0) {
     const stage = overdue ? 'noneFound' : 'looking';
@@ -66,11 +68,12 @@ export function RoomList({
     <View
       role="group"
       aria-label={t('together.join.rooms')}
-      style={styles.list}>
+      style={[styles.list, rooms.length === 1 && styles.single]}>
       {rooms.map(room => (
         <RoomTile
           key={room.host}
           host={room.host}
+          alone={rooms.length === 1}
           onPress={() => onChoose(room)}
         />
       ))}
@@ -78,8 +81,25 @@ export function RoomList({
   );
 }
 
+/** The rooms found, or the search for them. A tablet frames them in a panel. */
+export function RoomList(props: RoomListProps): ReactElement {
+  const {t} = useTranslation();
+  return useScreenSize().tablet ? (
+    <Card title={t('together.join.rooms')} icon={Wifi} style={styles.panel}>
+      <Found {...props} />
+    </Card>
+  ) : (
+    <Found {...props} />
+  );
+}
+
 const styles = StyleSheet.create({
+  panel: {flexGrow: 1},
   list: {gap: SPACE.sm},
+  single: {width: '100%', maxWidth: 420, margin: 'auto'},
+  poster: {alignItems: 'center', padding: SPACE.xl},
+  beneath: {alignSelf: 'stretch', gap: SPACE.lg},
+  bigJoin: {minHeight: 62},
   tile: {
     flexDirection: 'row',
     alignItems: 'center',

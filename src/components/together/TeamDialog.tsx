@@ -42,7 +42,7 @@ export function TeamDialog({
               onClose();
             }}
             style={styles.team}>
-            <TeamName team={team} />
+            <TeamName team={team} variant="strong" />
             <View style={styles.members}>
               {membersOf(lobby, team.id).map(({profileId, avatar}) => (
                 <Portrait key={profileId} avatar={avatar} size={28} />

@@ -12,7 +12,6 @@ import {Card} from '../common/Card';
 import {Notice} from '../common/Notice';
 import {Pill} from '../common/Pill';
 import {Words} from '../common/Words';
-import {Columns} from '../layout/Columns';
 import {useScreens} from '../layout/navigation';
 import {Page} from '../layout/Page';
 import {SplitScreenArt, WifiArt} from './DeviceArt';
@@ -26,20 +25,15 @@ interface WayToPlayProps {
 
 function WayToPlay({way, warns, children}: WayToPlayProps): ReactElement {
   const {t} = useTranslation();
-  const {width, height, tablet} = useScreenSize();
+  const {width, height, tablet, landscape} = useScreenSize();
   const Art = way === 'here' ? SplitScreenArt : WifiArt;
+  const artSize = landscape
+    ? Math.min(width / 6.6, 170)
+    : Math.min(height / (tablet ? 5.4 : 9), width / 4.2);
   return (
-    <Card>
-      {(tablet || !warns) && (
-        <Art
-          size={
-            tablet
-              ? Math.min(width / 7.5, 150)
-              : Math.min(height / 9, width / 4.2)
-          }
-        />
-      )}
-      <View>
+    <Card style={[tablet && styles.roomy, tablet && landscape && styles.half]}>
+      {(tablet || !warns) && <Art size={artSize} />}
+      <View style={styles.grow}>
         <Words variant="title" role="heading" centered>
           {t(`together.${way}.title`)}
         </Words>
@@ -55,6 +49,8 @@ function WayToPlay({way, warns, children}: WayToPlayProps): ReactElement {
 export function TogetherScreen(): ReactElement {
   const {t} = useTranslation();
   const screens = useScreens();
+  const {tablet, landscape} = useScreenSize();
+  const beside = tablet && landscape;
   const wifiOff = useWifiAddress() === null;
 
   const here = (
@@ -87,14 +83,14 @@ export function TogetherScreen(): ReactElement {
             icon={RadioTower}
             label={t('together.nearby.action')}
             onPress={() => screens.navigate('HostPlayers')}
-            style={styles.grow}
+            style={styles.paired}
           />
           <Pill
             tone="mint"
             icon={Wifi}
             label={t('home.joinGame')}
             onPress={() => screens.navigate('Join')}
-            style={styles.grow}
+            style={styles.paired}
           />
         </View>
       )}
@@ -102,9 +98,10 @@ export function TogetherScreen(): ReactElement {
   );
 
   return (
-    <Page title={t('together.title')}>
-      <View style={[styles.grow, styles.middle]}>
-        <Columns first={here} second={nearby} />
+    <Page narrow={!beside} title={t('together.title')}>
+      <View style={[styles.ways, beside && styles.beside]}>
+        {here}
+        {nearby}
       </View>
     </Page>
   );
@@ -113,5 +110,9 @@ export function TogetherScreen(): ReactElement {
 const styles = StyleSheet.create({
   pair: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
   grow: {flexGrow: 1},
-  middle: {justifyContent: 'center'},
+  paired: {flexGrow: 1, paddingHorizontal: SPACE.sm},
+  ways: {gap: SPACE.lg, marginVertical: 'auto'},
+  beside: {flexDirection: 'row'},
+  half: {flex: 1},
+  roomy: {paddingVertical: SPACE.xl, gap: SPACE.lg},
 });

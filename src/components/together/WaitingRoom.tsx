@@ -9,11 +9,11 @@ import type {Lobby} from '../../network/lobby';
 import type {Address} from '../../services/network';
 import {Notice} from '../common/Notice';
 import {Pill} from '../common/Pill';
-import {Columns} from '../layout/Columns';
 import {useScreens} from '../layout/navigation';
 import {Page} from '../layout/Page';
 import {GamePlan} from './GamePlan';
 import {RoomBanner} from './RoomBanner';
+import {RoomLayout} from './RoomLayout';
 import {SeatList} from './SeatList';
 import {useTrouble} from './useTrouble';
 
@@ -40,18 +40,16 @@ export function WaitingRoom({
           <Notice icon={Hourglass} message={t('together.guest.waiting')} />
         )
       }>
-      <Columns
-        first={
-          <>
-            <RoomBanner
-              host={address.host}
-              code={toRoomCode(address)}
-              seats={lobby.seats}
-            />
-            <GamePlan lobby={lobby} />
-          </>
+      <RoomLayout
+        banner={
+          <RoomBanner
+            host={address.host}
+            code={toRoomCode(address)}
+            seats={lobby.seats}
+          />
         }
-        second={
+        plan={<GamePlan lobby={lobby} />}
+        seats={
           <>
             <SeatList lobby={lobby} />
             <Pill

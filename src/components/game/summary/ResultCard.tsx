@@ -75,7 +75,7 @@ export function ResultCard({
           <UserRound size={48} color={COLORS.inkSoft} strokeWidth={1.5} />
         )}
         <View style={styles.who}>
-          <Words variant="heading" numberOfLines={1}>
+          <Words variant="heading" numberOfLines={2}>
             {name}
           </Words>
           <View style={[styles.row, styles.wrapping]}>
