@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import type {Activity, ClassroomBridge} from '../services/classroom';
 import type {AppStore} from '../storage';
+import {ActivitySchema} from '../types/activity';
 import {KeySchema} from '../types/fields';
-import {ACTIVITIES_ROW, ActivitySchema, attemptRow} from './rows';
+import {ACTIVITIES_ROW, attemptRow} from './rows';
 
 /** Lists it on this device, for the teacher and for the next pupil. */
 export function keepActivity(

@@ -8,8 +8,8 @@ import {figureAfter} from '../progress/nextFigure';
 import {NO_ANSWERS, withAnswer} from '../progress/tally';
 import type {Activity} from '../services/classroom';
 import {rowChange, type AppStore, type RowChange} from '../storage';
+import {queueing} from '../storage/activityRows';
 import type {QuestionLog} from '../types/question';
-import {queueing} from './reports';
 import {attemptRow, type Attempt, type AttemptKey} from './rows';
 
 export function isComplete(attempt: Attempt | undefined): boolean {

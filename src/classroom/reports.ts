@@ -4,24 +4,12 @@ import {
   REPORT_RETRY,
 } from '../config/classroom';
 import type {ClassroomBridge} from '../services/classroom';
-import {rowChange, type AppStore, type RowChange} from '../storage';
+import type {AppStore} from '../storage';
+import {isSameAttempt} from '../storage/activityRows';
 import {Job} from '../storage/job';
 import {Timers} from '../storage/timers';
-import {attemptRow, REPORTS_ROW, type Report} from './rows';
-
-function isSameAttempt(one: Report, other: Report): boolean {
-  return (
-    one.activityId === other.activityId && one.profileId === other.profileId
-  );
-}
-
-/** It replaces the attempt's earlier report, so a long outage leaves a short queue. */
-export function queueing(report: Report): RowChange {
-  return rowChange(REPORTS_ROW, (queue = []) => [
-    ...queue.filter(queued => !isSameAttempt(queued, report)),
-    report,
-  ]);
-}
+import type {Report} from '../types/activity';
+import {attemptRow, REPORTS_ROW} from './rows';
 
 /** Empties the stored queue into the bridge, in the background and in silence. */
 export class Reporter {

@@ -1,5 +1,8 @@
-/** Raise it when an older app could no longer read a row, file or record. */
+/** Raise it when an older app could no longer read a row or cloud record. */
 export const FORMAT_VERSION = 1;
+
+/** The same, for backup files and the snapshot. Raise it with the other. */
+export const FILE_VERSION = 2;
 
 /** SQLite binds at most 999 values in one statement on older Android. */
 export const KEYS_PER_CALL = 900;
@@ -68,3 +71,6 @@ export const BACKUP_LINE_MAX_LENGTH = 500_000;
 
 /** Every profile and team is read at start-up. */
 export const BACKUP_MAX_PEOPLE = 2_000;
+
+/** They share one row, which has to stay under Android's 2 MB. */
+export const BACKUP_MAX_ACTIVITIES = 2_000;

@@ -5,13 +5,13 @@ import {
 } from '../config/storage';
 import type {Files, PickedFile} from '../services/files';
 import {entriesOn} from './archive/lines';
+import {mergeArchived} from './archive/merge';
 import {writeArchive, type WrittenArchive} from './archive/write';
 import {inBatches} from './batches';
 import {catchUp, stretch, type OnStep} from './catchUp';
 import type {Database} from './database';
-import {ownerOf, type Entry} from './entries';
+import {ownerOf, type Archived} from './entries';
 import type {Lull} from './lull';
-import {mergeAndQueue} from './merge';
 import {
   planRestore,
   refusal,
@@ -90,7 +90,7 @@ export class Backups {
     const declined = [...offered.map(({profile}) => profile), ...deletedThere]
       .map(({id}) => id)
       .filter(id => !agreed.includes(id));
-    const accepted = (entry: Entry): Entry[] => {
+    const accepted = (entry: Archived): Archived[] => {
       const owner = ownerOf(entry);
       return declined.includes(owner)
         ? []
@@ -102,7 +102,7 @@ export class Backups {
       const entries = batch.flatMap(line => entriesOn(line) ?? []);
       // The last batch was being written while this one was parsed.
       await db.saved();
-      await db.save(tx => mergeAndQueue(tx, files, entries.flatMap(accepted)));
+      await db.save(tx => mergeArchived(tx, files, entries.flatMap(accepted)));
       await step((MERGE_SHARE * (at + 1)) / batches.length);
     }
     await catchUp(db, stretch(step, MERGE_SHARE, 1));

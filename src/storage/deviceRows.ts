@@ -1,12 +1,15 @@
 import * as v from 'valibot';
+import {noteChange} from './changes';
 import {isPlayer} from './roster';
 import {playerPrefix, type Row} from './rows';
 import type {Patch} from './state';
 import type {Transaction} from './transaction';
 
-/** Stays on this device: never synced, backed up or in the snapshot. */
+/** Never synced. */
 export interface DeviceRow<T> extends Row<T> {
   profileId?: string;
+  /** Whether backup files and the snapshot carry it. */
+  isBackedUp?: boolean;
 }
 
 /** Undefined is an absent row. It may be called more than once. */
@@ -28,6 +31,10 @@ export function deviceRow<T>(
   return {key: `${folder}local/${name}`, schema, profileId};
 }
 
+export function backedUp<T>(row: DeviceRow<T>): DeviceRow<T> {
+  return {...row, isBackedUp: true};
+}
+
 function withDeviceRow(key: string, value: unknown): Patch {
   return ({deviceRows}) => ({deviceRows: {...deviceRows, [key]: {value}}});
 }
@@ -47,6 +54,21 @@ export async function readDeviceRow<T>(
   return value;
 }
 
+/** Shows the value only where the row has been read, as a restore puts many. */
+export async function putDeviceRow<T>(
+  tx: Transaction,
+  row: DeviceRow<T>,
+  value: T | undefined,
+): Promise<void> {
+  tx.put(row, value);
+  tx.show(state =>
+    state.deviceRows[row.key] ? withDeviceRow(row.key, value)(state) : {},
+  );
+  if (row.isBackedUp) {
+    await noteChange(tx, value === undefined ? 'urgent' : 'stale');
+  }
+}
+
 export function rowChange<T>(
   row: DeviceRow<T>,
   update: RowUpdate<T>,
@@ -63,7 +85,7 @@ export function rowChange<T>(
         const updated = update(await tx.get(row));
         const value =
           updated === undefined ? undefined : v.parse(row.schema, updated);
-        tx.put(row, value);
+        await putDeviceRow(tx, row, value);
         tx.show(withDeviceRow(row.key, value));
       }
     },

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {AttemptSchema, KeptActivitySchema} from '../types/activity';
 import {IdSchema, KeySchema, StampSchema} from '../types/fields';
 import {GameRecordSchema} from '../types/game';
 import {ProfileSchema, TeamSchema} from '../types/profile';
@@ -28,22 +29,37 @@ export const EntrySchema = v.variant('kind', Object.values(ENTRY_SCHEMAS));
 
 /** One version of a record, as it is stored, synced and backed up. */
 export type Entry = v.InferOutput<typeof EntrySchema>;
-export type EntryOf<K extends Entry['kind']> = Extract<Entry, {kind: K}>;
 
-export function ofKind<K extends Entry['kind']>(
+export const ArchivedSchema = v.variant('kind', [
+  ...EntrySchema.options,
+  entryOf('activity', KeptActivitySchema),
+  entryOf('attempt', v.object({profileId: IdSchema, attempt: AttemptSchema})),
+]);
+
+/** What a backup holds: entries, and the classwork that is never synced. */
+export type Archived = v.InferOutput<typeof ArchivedSchema>;
+export type Classwork = Exclude<Archived, Entry>;
+export type EntryOf<K extends Archived['kind']> = Extract<Archived, {kind: K}>;
+
+export function isEntry(record: Archived): record is Entry {
+  return record.kind in ENTRY_SCHEMAS;
+}
+
+export function ofKind<K extends Archived['kind']>(
   kind: K,
-  entries: readonly Entry[],
+  entries: readonly Archived[],
 ): EntryOf<K>[] {
   return entries.filter((entry): entry is EntryOf<K> => entry.kind === kind);
 }
 
 /** The profile or team whose deletion takes this record with it. */
-export function ownerOf({kind, value}: Entry): string {
+export function ownerOf({kind, value}: Archived): string {
   switch (kind) {
     case 'game':
       return value.participant.profileId;
     case 'log':
     case 'sticker':
+    case 'attempt':
       return value.profileId;
     default:
       return value.id;

@@ -1,13 +1,17 @@
-import {BACKUP_MAX_PEOPLE, ROWS_PER_TURN} from '../config/storage';
+import {
+  BACKUP_MAX_ACTIVITIES,
+  BACKUP_MAX_PEOPLE,
+  ROWS_PER_TURN,
+} from '../config/storage';
 import {placeInHistory} from '../progress';
 import type {Profile} from '../types/profile';
 import {entriesOn} from './archive/lines';
+import {archivedNews} from './archive/merge';
 import {openArchive, type RefusalReason} from './archive/read';
 import {grouped, inBatches, present} from './batches';
 import type {OnStep} from './catchUp';
 import type {Database} from './database';
-import {ownerOf, type Entry} from './entries';
-import {newsAmong} from './merge';
+import {ownerOf, type Archived} from './entries';
 import {livingId, ownedBy} from './revival';
 import {readRoster} from './roster';
 
@@ -18,7 +22,7 @@ export interface PupilInBackup {
   idHere: string;
   standing: 'new' | 'here' | 'deleted';
   /** How many records of each kind a restore would add or update. */
-  news: Record<'profile' | 'game' | 'log' | 'sticker', number>;
+  news: Record<'profile' | 'game' | 'log' | 'sticker' | 'attempt', number>;
 }
 
 /** What restoring a file would do. */
@@ -28,6 +32,8 @@ export interface RestorePlan {
   pupils: PupilInBackup[];
   /** Teams that would be added, changed or removed. */
   teams: number;
+  /** Activities that would be added. */
+  activities: number;
   /** Pupils here who had been deleted on the device that made the file. */
   deletedThere: Profile[];
   /** The file's lines, in the order to merge them. */
@@ -35,13 +41,21 @@ export interface RestorePlan {
 }
 
 export type RestoreGains = Record<
-  'players' | 'edits' | 'games' | 'answers' | 'stickers' | 'teams' | 'deleted',
+  | 'players'
+  | 'edits'
+  | 'games'
+  | 'answers'
+  | 'stickers'
+  | 'teams'
+  | 'activities'
+  | 'results'
+  | 'deleted',
   number
 >;
 
 /** A plan's sums, with the returns and deletions that an adult `agreed` to. */
 export function gainsOf(
-  {pupils, teams, deletedThere}: RestorePlan,
+  {pupils, teams, activities, deletedThere}: RestorePlan,
   agreed: readonly string[],
 ): RestoreGains {
   const taken = pupils.filter(
@@ -58,6 +72,8 @@ export function gainsOf(
     answers: sum('log'),
     stickers: sum('sticker'),
     teams,
+    activities,
+    results: sum('attempt'),
     deleted: deletedThere.filter(({id}) => agreed.includes(id)).length,
   };
 }
@@ -72,7 +88,7 @@ export function refusal(reason: RefusalReason): Refusal {
 }
 
 /** People first, then each one's history as it happened, to need no rebuild. */
-function placeInRestore(entry: Entry): string {
+function placeInRestore(entry: Archived): string {
   return entry.kind === 'game' || entry.kind === 'log'
     ? ownerOf(entry) + placeInHistory(entry.value)
     : '';
@@ -100,6 +116,7 @@ export async function planRestore(
   const owners = new Set<string>();
   const deletedThere = new Set<Profile>();
   let teams = 0;
+  let activities = 0;
 
   function meet(profile: Profile): void {
     const idHere = livingId(profile.id, roster.deleted);
@@ -108,14 +125,17 @@ export async function planRestore(
       profile,
       idHere,
       standing: here.has(idHere) ? 'here' : ifAbsent,
-      news: {profile: 0, game: 0, log: 0, sticker: 0},
+      news: {profile: 0, game: 0, log: 0, sticker: 0, attempt: 0},
     };
     pupils.set(profile.id, pupil);
     pupilsByIdHere.set(idHere, pupil);
   }
 
   /** Undefined for history that follows no profile, which nobody could see. */
-  function adopted(entry: Entry): Entry | undefined {
+  function adopted(entry: Archived): Archived | undefined {
+    if (entry.kind === 'activity') {
+      return entry;
+    }
     owners.add(ownerOf(entry));
     if (entry.kind === 'team' || entry.kind === 'tombstone') {
       return entry;
@@ -127,10 +147,12 @@ export async function planRestore(
     return pupil && ownedBy(pupil.idHere, entry);
   }
 
-  function count(entry: Entry): void {
+  function count(entry: Archived): void {
     const owner = ownerOf(entry);
     const [pupil, profile] = [pupilsByIdHere.get(owner), here.get(owner)];
-    if (entry.kind === 'tombstone' && profile) {
+    if (entry.kind === 'activity') {
+      activities++;
+    } else if (entry.kind === 'tombstone' && profile) {
       deletedThere.add(profile);
     } else if (entry.kind === 'team' || roster.teams.includes(owner)) {
       teams++;
@@ -151,7 +173,10 @@ export async function planRestore(
       return refusal('crowded');
     }
     places.push(...present(read).map(([first]) => placeInRestore(first)));
-    (await db.turn(tx => newsAmong(tx, present(entries)))).forEach(count);
+    (await db.turn(tx => archivedNews(tx, present(entries)))).forEach(count);
+    if (activities > BACKUP_MAX_ACTIVITIES) {
+      return refusal('damaged');
+    }
     await onStep((at + 1) / batches.length);
   }
   return {
@@ -159,6 +184,7 @@ export async function planRestore(
     createdAt,
     pupils: [...pupils.values()],
     teams,
+    activities,
     deletedThere: [...deletedThere],
     lines: inOrderOf(places, lines),
   };

@@ -1,6 +1,6 @@
 import type {GameRecord} from '../types/game';
 import {derivedId} from '../utils/ids';
-import {ownerOf, type Entry} from './entries';
+import {ownerOf, type Archived} from './entries';
 import {stickerFor} from './stickers';
 
 /**
@@ -29,7 +29,7 @@ function gameOf(record: GameRecord, profileId: string): GameRecord {
 }
 
 /** The same record, as that of the profile with this id. */
-export function ownedBy(profileId: string, entry: Entry): Entry {
+export function ownedBy(profileId: string, entry: Archived): Archived {
   if (ownerOf(entry) === profileId) {
     return entry;
   }
@@ -39,6 +39,8 @@ export function ownedBy(profileId: string, entry: Entry): Entry {
     case 'game':
       return {...entry, value: gameOf(entry.value, profileId)};
     case 'log':
+      return {...entry, value: {...entry.value, profileId}};
+    case 'attempt':
       return {...entry, value: {...entry.value, profileId}};
     case 'sticker': {
       const {tangramId, placed, earnedAt, updatedAt} = entry.value;

@@ -6,13 +6,13 @@ import {
 import type {Files} from '../services/files';
 import {derivedId} from '../utils/ids';
 import {entriesOn} from './archive/lines';
+import {mergeArchived} from './archive/merge';
 import {openArchive} from './archive/read';
 import {writeArchive} from './archive/write';
 import {inBatches, present} from './batches';
 import type {OnStep} from './catchUp';
 import {readSnapshotNote} from './changes';
 import type {Database} from './database';
-import {mergeAndQueue} from './merge';
 import {readRoster} from './roster';
 import {ROWS, type SnapshotNote} from './rows';
 
@@ -47,7 +47,7 @@ export class Snapshot {
       for (const batch of inBatches(lines, ROWS_PER_TURN)) {
         const read = present(batch.map(entriesOn));
         lost += batch.length - read.length;
-        await db.read(tx => mergeAndQueue(tx, files, read.flat()));
+        await db.read(tx => mergeArchived(tx, files, read.flat()));
         await afterBatch();
       }
       if (lost > 0) {

@@ -159,7 +159,7 @@ test('a bad file is refused with its reason, and changes nothing', async ({
   const files: [string, string, number?][] = [
     ['is not a Piecewise backup', 'Sam,Maya,Leo'],
     ['The end of that backup is missing', text.slice(0, text.length / 2)],
-    ['from a newer version', text.replace('"format":1', '"format":2')],
+    ['from a newer version', text.replace(/"format":\d+/, '"format":99')],
     ['is damaged', text.replace('["log",', '["log",,')],
     ['is over 100 MB', text, BACKUP_MAX_BYTES + 1],
   ];

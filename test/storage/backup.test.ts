@@ -12,6 +12,8 @@ const NOTHING = {
   answers: 0,
   stickers: 0,
   teams: 0,
+  activities: 0,
+  results: 0,
   deleted: 0,
 };
 let source: Tablet;

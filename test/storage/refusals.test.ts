@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {BACKUP_MAX_BYTES, BACKUP_MAX_PEOPLE} from '../../src/config/storage';
+import {
+  BACKUP_MAX_ACTIVITIES,
+  BACKUP_MAX_BYTES,
+  BACKUP_MAX_PEOPLE,
+} from '../../src/config/storage';
 import {newId} from '../../src/utils/ids';
 import {Tablet} from './support';
 
@@ -11,6 +15,7 @@ beforeEach(async () => {
   const size = {pupils: 2, games: 3, days: 40};
   const source = await new Tablet().launchWithSample(size);
   sam = source.state.profiles[0].id;
+  await source.work(sam, 'act-7', 2);
   file = await source.backUp();
   target = await new Tablet().launch();
   await target.settle();
@@ -55,7 +60,7 @@ describe('is refused with the reason, and changes nothing:', () => {
     ));
 
   test('a newer file', async () => {
-    expect(await reasonFor(file.replace('"format":1', '"format":2'))).toBe(
+    expect(await reasonFor(file.replace(/"format":\d+/, '"format":99'))).toBe(
       'newer',
     );
   });
@@ -89,6 +94,21 @@ describe('is refused with the reason, and changes nothing:', () => {
       'games of nobody',
       () => withLines(lines => lines.filter(line => !line.includes('"Sam"'))),
     ],
+    [
+      'a result of more answers than questions',
+      () => file.replace('"mul",5,1,12,2,', '"mul",5,1,12,6,'),
+    ],
+    [
+      'more activities than a row can hold',
+      () =>
+        withLines(lines => {
+          const line = lines.find(each => each.startsWith('["activity"'))!;
+          return Array.from({length: BACKUP_MAX_ACTIVITIES + 1}, (_, at) =>
+            line.replace('act-7', `act-${at}`),
+          );
+        }),
+    ],
+    ['a time that no date has', () => file.replace(/,\d{13}]/, ',1e20]')],
     ['a line without records', () => withLines(() => ['["log","device",{}]'])],
   ])('a file with %s', async (_, text) => {
     expect(await reasonFor(text())).toBe('damaged');
@@ -97,7 +117,14 @@ describe('is refused with the reason, and changes nothing:', () => {
   test('a line of any other JSON', () =>
     fc.assert(
       fc.asyncProperty(
-        fc.constantFrom('game', 'log', 'sticker', 'profile'),
+        fc.constantFrom(
+          'game',
+          'log',
+          'sticker',
+          'profile',
+          'activity',
+          'attempt',
+        ),
         fc.array(fc.jsonValue(), {maxLength: 3}),
         async (kind, rest) => {
           const line = JSON.stringify([kind, 'device', {}, ...rest]);

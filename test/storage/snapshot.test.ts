@@ -1,5 +1,6 @@
+import {SAMPLES} from '../../dev/sample';
 import {MemoryStore} from '../../dev/storage/memoryStore';
-import {LULL_MS} from '../../src/config/storage';
+import {LULL_MS, SNAPSHOT_MAX_BYTES} from '../../src/config/storage';
 import {writeArchive} from '../../src/storage/archive/write';
 import {Database} from '../../src/storage/database';
 import {SNAPSHOT_PATH} from '../../src/storage/snapshot';
@@ -112,12 +113,24 @@ test('a damaged snapshot gives what it can, and the adult is told', async () => 
 });
 
 test('a snapshot from a newer app is left untouched', async () => {
-  const newer = (await snapshotOf(old)).replace('"format":1', '"format":2');
+  const newer = (await snapshotOf(old)).replace(/"format":\d+/, '"format":99');
   const fresh = await restoredFrom(newer);
   await fresh.solve(fresh.addPupil('Ada'));
   await fresh.settle();
   expect(fresh.names()).toEqual(['Ada']);
   expect(await snapshotOf(fresh)).toBe(newer);
+});
+
+test('a pupil’s school year, with an activity a week, fits their share of it', async () => {
+  const {pupils, ...year} = SAMPLES.year;
+  const tablet = await new Tablet().launchWithSample({...year, pupils: 1});
+  for (let week = 0; week < 40; week++) {
+    await tablet.work(tablet.state.profiles[0].id, `week-${week}`, 1);
+  }
+  await tablet.settle();
+  expect((await snapshotOf(tablet)).length).toBeLessThan(
+    SNAPSHOT_MAX_BYTES / pupils,
+  );
 });
 
 describe('over its limit', () => {

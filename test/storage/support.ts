@@ -5,15 +5,34 @@ import type {FakeCloud} from '../../dev/storage/fakeCloud';
 import {MemoryStore} from '../../dev/storage/memoryStore';
 import {openInMemory} from '../../dev/storage/openInMemory';
 import type {ProviderState} from '../../dev/switches';
+import {keepActivity} from '../../src/classroom/activities';
+import {
+  beginAttempt,
+  readAttempts,
+  rowsForAnswer,
+} from '../../src/classroom/attempts';
+import {
+  ACTIVITIES_ROW,
+  attemptRow,
+  type Attempt,
+} from '../../src/classroom/rows';
 import {TANGRAMS} from '../../src/config/catalogue';
 import {localMatch, playerOf} from '../../src/game';
 import type {AppStore, RestorePlan} from '../../src/storage';
 import {newLocalGame} from '../../src/storage/localGames';
 import {MatchSaver} from '../../src/storage/matchSaver';
+import type {QuestionLog} from '../../src/types/question';
 import {newId} from '../../src/utils/ids';
 import {seededRandom} from '../../src/utils/random';
 
 export const MONDAY = Date.UTC(2027, 2, 29, 9);
+
+const FIVE_QUESTIONS = {
+  skill: 'mul',
+  questionCount: 5,
+  rangeMin: 1,
+  rangeMax: 12,
+} as const;
 
 /** Nothing runs in the background unless a test moves the clock. */
 beforeEach(() => {
@@ -105,14 +124,15 @@ export class Tablet {
     );
     const saver = new MatchSaver(match, this.store, this.now);
     saver.watch();
-    const answer = (correct = true) => {
+    const answer = (correct = true, attempt?: Attempt) => {
       pass(5000);
-      saver.answer({
+      const log: QuestionLog = {
         ...{id: newId(), gameId, profileId, at: stamp(), updatedAt: stamp()},
         ...{skill: 'mul', operandA: 7, operandB: 8, answer: 56},
         ...{format: 'mc', missing: 'answer', ms: 2000},
         ...{correct, given: correct ? 56 : 54},
-      });
+      };
+      saver.answer(log, attempt && rowsForAnswer(attempt, log));
     };
     const placeAll = () =>
       tangram.targets.forEach(placement => {
@@ -131,6 +151,29 @@ export class Tablet {
     }
     game.placeAll();
     return game.gameId;
+  }
+
+  /** Gives right answers towards an activity of five questions. */
+  async work(profileId: string, id: string, answers: number) {
+    const activity = {...FIVE_QUESTIONS, id};
+    keepActivity(this.store, activity, this.now());
+    const key = beginAttempt(this.store, activity, profileId, this.now());
+    const game = await this.startGame(profileId);
+    for (let count = 0; count < answers; count++) {
+      game.answer(true, await this.store.readRow(attemptRow(key)));
+    }
+  }
+
+  /** Each activity, with its results by the pupil's name. */
+  async classwork() {
+    const activities = (await this.store.readRow(ACTIVITIES_ROW)) ?? [];
+    return Promise.all(
+      activities.map(async activity => {
+        const attempts = [...(await readAttempts(this.store, activity.id))];
+        const named = attempts.map(([id, one]) => [this.profile(id).name, one]);
+        return {...activity, results: Object.fromEntries(named)};
+      }),
+    );
   }
 
   async backUp(profileId?: string) {

@@ -17,6 +17,7 @@ interface GainsCardProps {
 }
 
 const FIGURES = ['players', 'games', 'answers', 'stickers'] as const;
+const SENTENCES = ['edits', 'teams', 'activities', 'results'] as const;
 
 /** A backup may be last year's. */
 const WITH_YEAR = {
@@ -58,12 +59,11 @@ export function GainsCard({
           ))}
         </View>
       )}
-      {gains.edits > 0 && (
-        <Words>{t('backup.preview.edits', {count: gains.edits})}</Words>
-      )}
-      {gains.teams > 0 && (
-        <Words>{t('backup.preview.teams', {count: gains.teams})}</Words>
-      )}
+      {SENTENCES.filter(gain => gains[gain] > 0).map(gain => (
+        <Words key={gain}>
+          {t(`backup.preview.${gain}`, {count: gains[gain]})}
+        </Words>
+      ))}
       <Words variant="caption" soft>
         {t('backup.preview.madeAt', {
           when: new Date(createdAt).toLocaleString(i18n.language, WITH_YEAR),

@@ -26,6 +26,9 @@ function changesTo({standing, news}: PupilInBackup, t: TFunction): string[] {
   } else if (news.log + news.sticker > 0) {
     changes.push(t('backup.preview.moreDetail'));
   }
+  if (news.attempt > 0) {
+    changes.push(t('backup.preview.moreResults'));
+  }
   return changes;
 }
 

@@ -2,40 +2,11 @@ import * as v from 'valibot';
 import {BACKUP_LINE_MAX_LENGTH, LOGS_PER_PAGE} from '../../config/storage';
 import type {QuestionLog} from '../../types/question';
 import {inBatches} from '../batches';
-import {EntrySchema, type Entry} from '../entries';
+import {ArchivedSchema, type Archived} from '../entries';
 import {parsed} from '../transaction';
-import {pack, plain, unpack, type Layout} from './packing';
+import {LAYOUTS} from './layouts';
 
-const PLACEMENT = plain('piece', 'x', 'y', 'rotation', 'flipped');
-const PARTICIPANT = plain(
-  ...['gameId', 'profileId', 'deviceId', 'piecesEarned', 'piecesPlaced'],
-  ...['correct', 'wrong', 'answerMs', 'score', 'solved'],
-);
-
-/** Part of the file format: never reorder or shorten a layout. */
-const LAYOUTS: Record<Entry['kind'], Layout> = {
-  tombstone: {},
-  team: {},
-  profile: {},
-  sticker: {
-    ...plain('id', 'profileId', 'tangramId', 'imagePath', 'earnedAt'),
-    updatedAt: null,
-    placed: [PLACEMENT],
-  },
-  game: {
-    game: plain('id', 'mode', 'tangramId', 'state', 'startedAt', 'endedAt'),
-    participant: PARTICIPANT,
-    ...plain('updatedAt', 'held', 'transfers'),
-    placed: [PLACEMENT],
-    others: [PARTICIPANT],
-  },
-  log: plain(
-    ...['id', 'skill', 'operandA', 'operandB', 'answer', 'format', 'missing'],
-    ...['given', 'correct', 'ms', 'at'],
-  ),
-};
-
-const KINDS = Object.keys(LAYOUTS) as Entry['kind'][];
+const KINDS = Object.keys(LAYOUTS) as Archived['kind'][];
 
 /** `[kind, deviceId, fields that its records share, ...packed records]` */
 const LineSchema = v.pipe(
@@ -45,7 +16,7 @@ const LineSchema = v.pipe(
   ),
   v.transform(([kind, deviceId, shared, ...records]): unknown =>
     records.map(record => {
-      const fields = unpack(record, LAYOUTS[kind]);
+      const fields = LAYOUTS[kind].unpack(record);
       return {
         kind,
         deviceId,
@@ -53,7 +24,7 @@ const LineSchema = v.pipe(
       };
     }),
   ),
-  v.array(EntrySchema),
+  v.array(ArchivedSchema),
   v.minLength(1),
   v.check(
     entries =>
@@ -61,8 +32,8 @@ const LineSchema = v.pipe(
   ),
 );
 
-export function lineOf({kind, deviceId, value}: Entry): string {
-  return JSON.stringify([kind, deviceId, {}, pack(value, LAYOUTS[kind])]);
+export function lineOf({kind, deviceId, value}: Archived): string {
+  return JSON.stringify([kind, deviceId, {}, LAYOUTS[kind].pack(value)]);
 }
 
 /** For the logs of one player's game. */
@@ -79,13 +50,13 @@ export function linesOfLogs(logs: QuestionLog[], deviceId: string): string[] {
       'log',
       deviceId,
       {profileId, gameId},
-      ...records.map(record => pack(record, LAYOUTS.log)),
+      ...records.map(LAYOUTS.log.pack),
     ]);
   });
 }
 
 /** Undefined for a damaged line. */
-export function entriesOn(line: string): Entry[] | undefined {
+export function entriesOn(line: string): Archived[] | undefined {
   return line.length > BACKUP_LINE_MAX_LENGTH
     ? undefined
     : parsed(LineSchema, line);

@@ -1,54 +1,78 @@
 /**
- * Field names are most of a record's JSON, so a file gives the values alone, in
- * a layout's order. A field is a plain value (null), an object with a layout of
- * its own, or a list of such objects.
+ * How a file shortens a value. `unpack` takes anything: what it makes of
+ * damaged input fails the record's schema.
  */
-export interface Layout {
-  [field: string]: null | Layout | [Layout];
+export interface Packing<T = unknown> {
+  pack(value: unknown): unknown;
+  unpack(packed: unknown): T;
 }
 
-type Convert = (value: unknown, layout: Layout) => unknown;
+type Fields = Record<string, unknown>;
+export type Layout = Packing<Fields>;
 
-function convertField(value: unknown, shape: Layout[string], convert: Convert) {
-  if (!shape) {
-    return value;
-  }
-  if (!Array.isArray(shape)) {
-    return convert(value, shape);
-  }
-  return Array.isArray(value) && value.map(item => convert(item, shape[0]));
+const AS_IS: Packing = {pack: value => value, unpack: packed => packed};
+
+export function plain(...names: string[]): Record<string, Packing> {
+  return Object.fromEntries(names.map(name => [name, AS_IS]));
 }
 
-/** Fields that the layout does not list follow by name, so none is lost. */
-export function pack(value: unknown, layout: Layout): unknown[] {
-  const fields = value as Record<string, unknown>;
-  const listed = Object.keys(layout).map(name =>
-    convertField(fields[name], layout[name], pack),
-  );
-  const unlisted = Object.entries(fields).filter(
-    ([name, field]) => !(name in layout) && field !== undefined,
-  );
-  return unlisted.length > 0
-    ? [...listed, Object.fromEntries(unlisted)]
-    : listed;
+/** A value's place in the list. Any other is written, and read, as it is. */
+export function numbered(...values: (string | boolean)[]): Packing {
+  return {
+    pack(value) {
+      const place = values.findIndex(each => each === value);
+      return place < 0 ? value : place;
+    },
+    unpack: packed =>
+      typeof packed === 'number' ? (values[packed] ?? packed) : packed,
+  };
 }
 
-/** Takes anything: what it makes of damaged input fails the record's schema. */
-export function unpack(
-  packed: unknown,
-  layout: Layout,
-): Record<string, unknown> {
-  const values: unknown[] = Array.isArray(packed) ? packed : [];
-  const names = Object.keys(layout);
-  const fields: Record<string, unknown> = {...(values[names.length] as object)};
-  names.forEach((name, at) => {
-    if (values[at] !== null && values[at] !== undefined) {
-      fields[name] = convertField(values[at], layout[name], unpack);
-    }
-  });
-  return fields;
+/** Milliseconds since 1970, unless that would not give the same text back. */
+export const STAMP: Packing = {
+  pack(stamp) {
+    const time = new Date(stamp as string);
+    return time.toJSON() === stamp ? time.getTime() : stamp;
+  },
+  unpack: packed =>
+    typeof packed === 'number' ? new Date(packed).toJSON() : packed,
+};
+
+export function listOf(item: Packing): Packing {
+  return {
+    pack: items => (items as unknown[]).map(item.pack),
+    unpack: packed => Array.isArray(packed) && packed.map(item.unpack),
+  };
 }
 
-export function plain(...names: string[]): Layout {
-  return Object.fromEntries(names.map(name => [name, null]));
+/**
+ * Field names are most of a record's JSON, so a file gives the values alone, in
+ * this order. Fields that are not listed follow by name, so none is lost.
+ */
+export function layout(listed: Record<string, Packing>): Layout {
+  const names = Object.keys(listed);
+  return {
+    pack(value) {
+      const fields = value as Fields;
+      const values = names.map(name =>
+        fields[name] === undefined ? null : listed[name].pack(fields[name]),
+      );
+      const others = Object.keys(fields)
+        .filter(name => !(name in listed) && fields[name] !== undefined)
+        .map(name => [name, fields[name]]);
+      return others.length > 0
+        ? [...values, Object.fromEntries(others)]
+        : values;
+    },
+    unpack(packed) {
+      const values: unknown[] = Array.isArray(packed) ? packed : [];
+      const fields: Fields = {...(values[names.length] as object)};
+      names.forEach((name, at) => {
+        if (values[at] !== null && values[at] !== undefined) {
+          fields[name] = listed[name].unpack(values[at]);
+        }
+      });
+      return fields;
+    },
+  };
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {FORMAT_VERSION} from '../../config/storage';
+import {FILE_VERSION} from '../../config/storage';
 import {CountSchema, StampSchema} from '../../types/fields';
 import {parsed} from '../transaction';
 
@@ -40,7 +40,7 @@ export function openArchive(text: string): Archive {
     const isOurs = first.startsWith('{"app":"piecewise"');
     return {lines: [], fault: isOurs ? 'truncated' : 'foreign'};
   }
-  if (signature.format > FORMAT_VERSION) {
+  if (signature.format > FILE_VERSION) {
     return {lines: [], fault: 'newer'};
   }
   const all = text

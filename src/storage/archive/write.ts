@@ -1,11 +1,13 @@
-import {FORMAT_VERSION, ROWS_PER_TURN} from '../../config/storage';
+import {FILE_VERSION, ROWS_PER_TURN} from '../../config/storage';
 import type {Files} from '../../services/files';
+import type {KeptActivity} from '../../types/activity';
 import type {GameParticipant} from '../../types/game';
+import {ACTIVITIES_ROW, attemptRow} from '../activityRows';
 import {grouped, inBatches, present} from '../batches';
 import type {OnStep} from '../catchUp';
 import type {Database} from '../database';
 import {readDerived} from '../derived';
-import type {Entry, EntryOf} from '../entries';
+import type {Classwork, Entry, EntryOf} from '../entries';
 import {gameIdOf, monthOf, newestFirst} from '../gameIndex';
 import {readIndex, readLogs} from '../history';
 import {isPlayer, readRoster} from '../roster';
@@ -18,7 +20,7 @@ import type {Footer, Header} from './read';
 const FOOTER_BYTES = 32;
 
 /** A game's line without its board and its other players. */
-const RESULT_BYTES = 400;
+const RESULT_BYTES = 350;
 
 export interface ArchiveOrder {
   path: string;
@@ -58,6 +60,23 @@ async function readPeople(tx: Transaction, only?: string) {
     people: [...present(others), ...profiles],
     ids: profiles.map(({value}) => value.id),
   };
+}
+
+/** Nothing for a pupil who has given no answer. */
+async function readResults(
+  tx: Transaction,
+  {id: activityId}: KeptActivity,
+  ids: string[],
+  deviceId: string,
+): Promise<Classwork[]> {
+  const attempts = await tx.getAll(
+    ids.map(profileId => attemptRow({activityId, profileId})),
+  );
+  return attempts.flatMap((attempt, at): Classwork[] =>
+    attempt?.answered
+      ? [{kind: 'attempt', deviceId, value: {profileId: ids[at], attempt}}]
+      : [],
+  );
 }
 
 async function listHistory(db: Database, ids: string[], onStep: OnStep) {
@@ -116,8 +135,8 @@ function resultOnly(entry: EntryOf<'game'>): Entry {
 }
 
 /**
- * Writes people, stickers, games and then logs, the newest first. So what does
- * not fit is the oldest logs, then the oldest boards, and last the oldest games.
+ * Writes people, classwork, stickers, games and then logs, the newest first. So
+ * what does not fit is the oldest logs, then the oldest boards, then games.
  */
 export async function writeArchive(
   db: Database,
@@ -133,14 +152,27 @@ export async function writeArchive(
     return fitted;
   }
 
-  const header: Header = {app: 'piecewise', format: FORMAT_VERSION, createdAt};
+  const header: Header = {app: 'piecewise', format: FILE_VERSION, createdAt};
   const {people, ids} = await db.read(tx => readPeople(tx, profileId));
   await add([JSON.stringify(header), ...people.map(lineOf)]);
 
   const {stickers, games} = await listHistory(db, ids, onStep);
+  const activities = (await db.turn(tx => tx.get(ACTIVITIES_ROW))) ?? [];
+  const allSteps = activities.length + stickers.length + 2 * games.length;
   let steps = 0;
-  const step = () => onStep(++steps / (stickers.length + 2 * games.length));
+  const step = () => onStep(++steps / allSteps);
 
+  const {deviceId} = db.state.getState();
+  for (const value of activities) {
+    const results = await db.turn(tx => readResults(tx, value, ids, deviceId));
+    if (!profileId || results.length > 0) {
+      await add([
+        lineOf({kind: 'activity', deviceId, value}),
+        ...results.map(lineOf),
+      ]);
+    }
+    await step();
+  }
   for (const rows of stickers) {
     await add(present(await db.turn(tx => tx.getAll(rows))).map(lineOf));
     await step();
@@ -151,7 +183,8 @@ export async function writeArchive(
     const rows = gameIds.map(gameId => ROWS.game(id, gameId));
     const entries = present(await db.turn(tx => tx.getAll(rows)));
     for (const entry of entries) {
-      if (!(await add([lineOf(entry)], --gamesLeft * RESULT_BYTES))) {
+      const reserved = --gamesLeft * RESULT_BYTES;
+      if (!complete || !(await add([lineOf(entry)], reserved))) {
         await add([lineOf(resultOnly(entry))]);
       }
     }
