@@ -80,7 +80,11 @@ async function putPupil(
   const played: PlayedGame[] = [];
   let summary = emptySummary;
   let lastAnswerAt: string | undefined;
-  await putProfile(tx, {kind: 'profile', deviceId, value: pupil});
+  await putProfile(tx, {
+    kind: 'profile',
+    deviceId,
+    value: {...pupil, totalScore: 0},
+  });
   for (const [count, startMs] of times.entries()) {
     const tangram = figures[count % figures.length];
     const {memory} = summary.learning;

@@ -46,7 +46,6 @@ export function samplePupil(
     readAloud: false,
     ...(index % 2 === 0 && {dailyGoal: 20}),
     scene: SCENE_IDS[index % SCENE_IDS.length],
-    totalScore: 0,
     createdAt,
     updatedAt: createdAt,
   };

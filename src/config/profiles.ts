@@ -3,10 +3,7 @@ import type {Random} from '../utils/random';
 import {randomAvatar} from './avatars';
 import {DEFAULT_LEVEL} from './presets';
 
-export type ProfileForm = Omit<
-  Profile,
-  'totalScore' | 'createdAt' | 'updatedAt'
->;
+export type ProfileForm = Omit<Profile, 'createdAt' | 'updatedAt'>;
 
 /** About one, two, three and five puzzles' worth of questions. */
 export const DAILY_GOALS = [10, 20, 30, 50];

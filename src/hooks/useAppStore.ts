@@ -14,3 +14,7 @@ export function useStored<T>(selector: (state: StoreState) => T): T {
 export function useProfile(id: string | undefined): Profile | undefined {
   return useStored(state => state.profiles.find(profile => profile.id === id));
 }
+
+export function useTotalScore(id: string): number {
+  return useStored(state => state.totals[id]?.score ?? 0);
+}

@@ -1,36 +1,12 @@
-import {useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {shallow} from 'zustand/shallow';
 import type {Profile} from '../types/profile';
 import {useStored} from './useAppStore';
 
-function sameButForScores(
-  before: readonly Profile[],
-  after: readonly Profile[],
-): boolean {
-  return (
-    before.length === after.length &&
-    after.every(
-      (profile, index) =>
-        profile === before[index] ||
-        shallow(profile, {...before[index], totalScore: profile.totalScore}),
-    )
-  );
-}
-
-/**
- * Alphabetical, so a pupil is in the same place on every tablet. `totalScore`
- * may be behind, or the lists beneath a game would render on every answer.
- */
+/** Alphabetical, so a pupil is in the same place on every tablet. */
 export function useProfilesByName(): Profile[] {
   const {language} = useTranslation().i18n;
-  const kept = useRef<readonly Profile[]>([]);
-  const profiles = useStored(state => {
-    if (!sameButForScores(kept.current, state.profiles)) {
-      kept.current = state.profiles;
-    }
-    return kept.current;
-  });
+  const profiles = useStored(state => state.profiles);
   const collator = useMemo(() => new Intl.Collator(language), [language]);
   return useMemo(
     () =>

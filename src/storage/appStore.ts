@@ -47,10 +47,7 @@ import {
 import type {Upkeep} from './upkeep';
 
 /** The store fills in the rest. */
-export type ProfileDraft = Omit<
-  Profile,
-  'totalScore' | 'createdAt' | 'updatedAt'
-> &
+export type ProfileDraft = Omit<Profile, 'createdAt' | 'updatedAt'> &
   Partial<Profile>;
 
 export interface SavedWithGame {
@@ -89,13 +86,16 @@ export class AppStore {
       v.parse(ProfileSchema, {
         createdAt: updatedAt,
         ...draft,
-        totalScore: 0,
         updatedAt,
       }),
     );
     for (const batch of inBatches(profiles, RECORDS_PER_BATCH)) {
       this.saveEntries(
-        batch.map(value => ({kind: 'profile', deviceId, value})),
+        batch.map(profile => ({
+          kind: 'profile',
+          deviceId,
+          value: {...profile, totalScore: 0},
+        })),
         together(...batch.map(withProfile)),
       );
     }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {AttemptSchema, KeptActivitySchema} from '../types/activity';
 import {IdSchema, KeySchema, StampSchema} from '../types/fields';
 import {GameRecordSchema} from '../types/game';
-import {ProfileSchema, TeamSchema} from '../types/profile';
+import {ProfileRecordSchema, TeamSchema} from '../types/profile';
 import {QuestionLogSchema} from '../types/question';
 import {StickerSchema} from '../types/sticker';
 
@@ -17,7 +17,7 @@ function entryOf<const K extends string, S extends v.GenericSchema>(
 }
 
 export const ENTRY_SCHEMAS = {
-  profile: entryOf('profile', ProfileSchema),
+  profile: entryOf('profile', ProfileRecordSchema),
   team: entryOf('team', TeamSchema),
   game: entryOf('game', GameRecordSchema),
   log: entryOf('log', QuestionLogSchema),

@@ -9,7 +9,7 @@ import {readDerived} from './derived';
 import {ReadFailure} from './disk';
 import {EMPTY_ROSTER, readRoster} from './roster';
 import {ROWS} from './rows';
-import {outsideTeams, withProfile, withTeam, withTotals} from './state';
+import {withStoredProfile, withTeam, withTotals} from './state';
 import type {Transaction} from './transaction';
 import {Upkeep} from './upkeep';
 
@@ -67,7 +67,7 @@ async function loadPeople(tx: Transaction): Promise<void> {
     hasUnfinished[id] = unfinishedId !== undefined;
     tx.show(withTotals(id, totals));
     if (profile) {
-      tx.show(withProfile(outsideTeams(deleted, profile.value)));
+      tx.show(withStoredProfile(profile.value, deleted));
     }
   }
   tx.show(() => ({hasUnfinished}));

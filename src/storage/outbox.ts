@@ -5,6 +5,7 @@ import {readDerived, readMonth} from './derived';
 import {ofKind, ownerOf, type Entry} from './entries';
 import {gameIdOf} from './gameIndex';
 import {readLogs, rowsOfGame} from './history';
+import {scored} from './people';
 import {isPlayer, readRoster} from './roster';
 import {partsOf, playerPrefix, ROWS, type Row} from './rows';
 import type {Transaction} from './transaction';
@@ -74,7 +75,10 @@ export async function spellOutOutbox(tx: Transaction): Promise<void> {
 }
 
 /** A game follows its logs, so it arrives whole wherever a pull is cut. */
-async function withLogs(tx: Transaction, stored: Entry[]): Promise<Entry[]> {
+async function recordsToPush(
+  tx: Transaction,
+  stored: Entry[],
+): Promise<Entry[]> {
   await tx.load(
     ofKind('game', stored).flatMap(entry =>
       rowsOfGame(ownerOf(entry), entry.value.game.id),
@@ -88,7 +92,7 @@ async function withLogs(tx: Transaction, stored: Entry[]): Promise<Entry[]> {
         entries.push({kind: 'log', deviceId, value});
       }
     }
-    entries.push(entry);
+    entries.push(entry.kind === 'profile' ? await scored(tx, entry) : entry);
   }
   return entries;
 }
@@ -120,7 +124,7 @@ export async function takeFromOutbox(
   tx.put(ROWS.outbox, {waiting, sending});
 
   const stored = await tx.getAll(present(sending.map(recordRowAt)));
-  return withLogs(tx, present(stored));
+  return recordsToPush(tx, present(stored));
 }
 
 export async function confirmSent(tx: Transaction): Promise<void> {

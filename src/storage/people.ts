@@ -2,11 +2,21 @@ import type {Files} from '../services/files';
 import {stickerFolder} from '../types/sticker';
 import {noteChange} from './changes';
 import type {Database} from './database';
+import {readDerived} from './derived';
 import type {EntryOf} from './entries';
 import {enrol, readRoster} from './roster';
 import {playerPrefix, ROWS} from './rows';
-import {outsideTeams, without, withProfile, withTeam} from './state';
+import {without, withStoredProfile, withTeam} from './state';
 import type {Transaction} from './transaction';
+
+/** The record with the score that the player's games add up to now. */
+export async function scored(
+  tx: Transaction,
+  entry: EntryOf<'profile'>,
+): Promise<EntryOf<'profile'>> {
+  const {totals} = await readDerived(tx, ROWS.card(entry.value.id));
+  return {...entry, value: {...entry.value, totalScore: totals.score}};
+}
 
 export async function putProfile(
   tx: Transaction,
@@ -14,8 +24,8 @@ export async function putProfile(
 ): Promise<void> {
   await enrol(tx, entry.value.id);
   const {deleted} = await readRoster(tx);
-  tx.put(ROWS.profile(entry.value.id), entry);
-  tx.show(withProfile(outsideTeams(deleted, entry.value)));
+  tx.put(ROWS.profile(entry.value.id), await scored(tx, entry));
+  tx.show(withStoredProfile(entry.value, deleted));
 }
 
 export async function putTeam(

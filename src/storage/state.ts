@@ -1,7 +1,13 @@
+import * as v from 'valibot';
 import {emptyTotals, type ProgressSummary, type Totals} from '../progress';
 import type {GameRecord} from '../types/game';
 import {DEFAULT_PREFERENCES, type Preferences} from '../types/preferences';
-import type {Profile, Team} from '../types/profile';
+import {
+  ProfileSchema,
+  type Profile,
+  type ProfileRecord,
+  type Team,
+} from '../types/profile';
 import type {Sticker} from '../types/sticker';
 
 export interface OpenPlayer {
@@ -71,13 +77,17 @@ function omitting<T>(record: Record<string, T>, id: string): Record<string, T> {
 }
 
 export function withProfile(profile: Profile): Patch {
-  return ({profiles, totals}) => {
-    const own = totals[profile.id] ?? emptyTotals;
-    return {
-      profiles: replacing(profiles, {...profile, totalScore: own.score}, 'id'),
-      totals: {...totals, [profile.id]: own},
-    };
-  };
+  return ({profiles, totals}) => ({
+    profiles: replacing(profiles, profile, 'id'),
+    totals: {...totals, [profile.id]: totals[profile.id] ?? emptyTotals},
+  });
+}
+
+export function withStoredProfile(
+  record: ProfileRecord,
+  deleted: string[],
+): Patch {
+  return withProfile(outsideTeams(deleted, v.parse(ProfileSchema, record)));
 }
 
 export function withTeam(team: Team): Patch {
@@ -99,26 +109,13 @@ export function without(id: string): Patch {
 }
 
 /** Deleting a team rewrites no member, which could undo an edit made elsewhere. */
-export function outsideTeams(deleted: string[], profile: Profile): Profile {
+function outsideTeams(deleted: string[], profile: Profile): Profile {
   const {teamId, ...teamless} = profile;
   return teamId && deleted.includes(teamId) ? teamless : profile;
 }
 
 export function withTotals(id: string, totals: Totals): Patch {
-  return state => {
-    const profile = state.profiles.find(each => each.id === id);
-    return {
-      totals: {...state.totals, [id]: totals},
-      profiles:
-        profile && profile.totalScore !== totals.score
-          ? replacing(
-              state.profiles,
-              {...profile, totalScore: totals.score},
-              'id',
-            )
-          : state.profiles,
-    };
-  };
+  return state => ({totals: {...state.totals, [id]: totals}});
 }
 
 /** Does nothing to a player who has not been opened. */

@@ -64,26 +64,38 @@ export function isLegalLevel({skills, rangeMin, rangeMax}: Level): boolean {
   return skills.length > 0 && rangeMin < rangeMax;
 }
 
+const profileFields = {
+  id: IdSchema,
+  name: NameSchema,
+  avatar: AvatarSchema,
+  ...LevelSchema.entries,
+  teamId: v.optional(IdSchema),
+  help: v.picklist(HELP_LEVELS),
+  readAloud: v.boolean(),
+  /** Questions a day; absent when the child has no goal. */
+  dailyGoal: v.optional(v.pipe(CountSchema, v.minValue(1))),
+  scene: v.picklist(SCENE_IDS),
+  createdAt: StampSchema,
+  updatedAt: StampSchema,
+};
+
+/** What the screens hold. Only an edit changes it, so it has no score. */
 export const ProfileSchema = v.pipe(
-  v.object({
-    id: IdSchema,
-    name: NameSchema,
-    avatar: AvatarSchema,
-    ...LevelSchema.entries,
-    teamId: v.optional(IdSchema),
-    help: v.picklist(HELP_LEVELS),
-    readAloud: v.boolean(),
-    /** Questions a day; absent when the child has no goal. */
-    dailyGoal: v.optional(v.pipe(CountSchema, v.minValue(1))),
-    scene: v.picklist(SCENE_IDS),
-    /** Derived from games; a value that arrives by sync is never trusted. */
-    totalScore: CountSchema,
-    createdAt: StampSchema,
-    updatedAt: StampSchema,
-  }),
+  v.object(profileFields),
   v.check(profile => isLegalLevel(profile)),
 );
 export type Profile = v.InferOutput<typeof ProfileSchema>;
+
+/** What is stored, synced and backed up. */
+export const ProfileRecordSchema = v.pipe(
+  v.object({
+    ...profileFields,
+    /** The sum of the games when it was written. It is never read back. */
+    totalScore: CountSchema,
+  }),
+  v.check(record => isLegalLevel(record)),
+);
+export type ProfileRecord = v.InferOutput<typeof ProfileRecordSchema>;
 
 export const TeamSchema = v.object({
   id: IdSchema,

@@ -199,7 +199,7 @@ test('removing an activity takes its results and leaves the points', async () =>
   removeActivity(tablet.store, 'act-7');
   expect(await tablet.attempt(key)).toBeUndefined();
   expect(await tablet.store.readRow(ACTIVITIES_ROW)).toEqual([]);
-  expect(tablet.store.state.getState().profiles[0].totalScore).toBe(22);
+  expect(tablet.store.state.getState().totals[key.profileId].score).toBe(22);
 });
 
 test('an activity seen before opens while the bridge is down', async () => {

@@ -102,7 +102,7 @@ test('an old backup undoes no later edit or game', async () => {
 
 test('a newer backup brings only what is new', async () => {
   await target.restore(file);
-  const score = target.profile(sam).totalScore;
+  const score = target.score(sam);
   await target.solve(sam, TANGRAMS[0]);
   await source.solve(sam, TANGRAMS[1]);
   source.store.saveProfile({...source.profile(sam), name: 'Samuel'});
@@ -115,10 +115,8 @@ test('a newer backup brings only what is new', async () => {
     stickers: 1,
   });
   await target.restore(newer);
-  expect(target.profile(sam)).toMatchObject({
-    name: 'Samuel',
-    totalScore: score + 2 * SOLVED_SCORE,
-  });
+  expect(target.profile(sam).name).toBe('Samuel');
+  expect(target.score(sam)).toBe(score + 2 * SOLVED_SCORE);
 });
 
 test('what is restored reaches the cloud', async () => {
@@ -205,7 +203,7 @@ describe('a pupil deleted here', () => {
     tablet.state.profiles.filter(({name}) => name === 'Sam');
 
   beforeEach(() => {
-    score = source.profile(sam).totalScore;
+    score = source.score(sam);
     source.store.deleteProfile(sam);
   });
 
@@ -227,7 +225,7 @@ describe('a pupil deleted here', () => {
     const [revived, ...doubles] = sams(await source.launch());
     expect(doubles).toEqual([]);
     expect(revived.id).not.toBe(sam);
-    expect(revived.totalScore).toBe(score);
+    expect(source.score(revived.id)).toBe(score);
     expect((await source.store.openPlayer(revived.id))!.stickers).toHaveLength(
       3,
     );
@@ -245,7 +243,7 @@ describe('a pupil deleted here', () => {
     await source.restore(file, [sam]);
     source.store.deleteProfile(sams(source)[0].id);
     await source.restore(file, [sam]);
-    expect(sams(source)).toMatchObject([{totalScore: score}]);
+    expect(sams(source).map(({id}) => source.score(id))).toEqual([score]);
   });
 
   test('is deleted on another tablet only if its adult agrees', async () => {

@@ -14,11 +14,9 @@ interface Scenario {
 
 /** No damage is reported, and each summary agrees with the games that are there. */
 async function expectWhole(tablet: Tablet) {
-  for (const {profile, games} of (await tablet.everything()).players) {
+  for (const {totals, games} of (await tablet.everything()).players) {
     const scores = games.map(({record}) => record.participant.score);
-    expect(profile.totalScore).toBe(
-      scores.reduce((sum, score) => sum + score, 0),
-    );
+    expect(totals.score).toBe(scores.reduce((sum, score) => sum + score, 0));
   }
   expect(tablet.state.trouble).toEqual({failing: false, setAside: 0});
 }
@@ -67,7 +65,7 @@ const SCENARIOS: Record<string, () => Promise<Scenario>> = {
       tablet,
       act: () => tablet.settle(),
       async check() {
-        expect(tablet.profile(ada).totalScore).toBe(SOLVED_SCORE);
+        expect(tablet.score(ada)).toBe(SOLVED_SCORE);
         await tablet.settle();
         await other.settle();
         expect(other.names()).toEqual(['Ada', 'Maya', 'Sam']);
@@ -88,7 +86,7 @@ const SCENARIOS: Record<string, () => Promise<Scenario>> = {
       tablet,
       act: () => tablet.restore(file),
       async check(finished) {
-        expect(tablet.profile(ada).totalScore).toBe(SOLVED_SCORE);
+        expect(tablet.score(ada)).toBe(SOLVED_SCORE);
         if (!finished) {
           await tablet.restore(file);
         }

@@ -48,9 +48,7 @@ test('it holds neither the device id nor a picture', async () => {
   const snapshot = await snapshotOf(old);
   expect(snapshot).not.toContain(old.state.deviceId);
   expect(snapshot).not.toContain('iVBOR');
-  expect((await restoredFrom(snapshot)).profile(ada).totalScore).toBe(
-    SOLVED_SCORE,
-  );
+  expect((await restoredFrom(snapshot)).score(ada)).toBe(SOLVED_SCORE);
 });
 
 test('it is never written during play, and is soon after', async () => {
@@ -109,6 +107,9 @@ test('an import cut off at any write goes on at the next launch', async () => {
 test('a damaged snapshot gives what it can, and the adult is told', async () => {
   const fresh = await restoredFrom((await snapshotOf(old)).slice(0, -2000));
   expect(fresh.state.profiles).toEqual(old.state.profiles);
+  for (const {id} of old.state.profiles) {
+    expect(fresh.score(id)).toBe(old.score(id));
+  }
   expect(fresh.state.trouble.setAside).toBe(1);
 });
 
@@ -155,7 +156,11 @@ describe('over its limit', () => {
       await (await restoredFrom(snapshot)).everything(),
     ];
     const rewards = ({players}: typeof before) =>
-      players.map(({profile, stickers}) => ({profile, stickers}));
+      players.map(({profile, totals, stickers}) => [
+        profile,
+        totals.score,
+        stickers,
+      ]);
     expect(rewards(after)).toEqual(rewards(before));
     return after.players.map(({games}) => ({
       newest: games[0],

@@ -24,11 +24,20 @@ test('profiles, teams, settings, games and stickers are there after a restart', 
   expect(tablet.state).toMatchObject({
     deviceId,
     preferences: {sound: false, haptics: true},
-    profiles: [{name: 'Sam', totalScore: SOLVED_SCORE + 2}],
+    profiles: [{name: 'Sam'}],
+    totals: {[sam]: {score: SOLVED_SCORE + 2}},
   });
   expect(await tablet.everything()).toEqual(before);
   expect(before.players[0].games[0].logs).toHaveLength(9);
   expect(before.players[0].stickers).toHaveLength(1);
+});
+
+test('play leaves the list of profiles alone, and a backup has each total score', async () => {
+  await tablet.store.saved();
+  const {profiles} = tablet.state;
+  await tablet.solve(sam);
+  expect(await tablet.backUp()).toContain(`"totalScore":${SOLVED_SCORE}`);
+  expect(tablet.state.profiles).toBe(profiles);
 });
 
 test('the next question knows of an answer before anything is written', async () => {
@@ -123,9 +132,8 @@ test('deleting a profile leaves only a tombstone, whatever is saved late', async
   expect(await tablet.store.openPlayer(sam)).toBeUndefined();
   expect(await tablet.history(sam)).toEqual([]);
   await tablet.relaunch();
-  expect(tablet.state.profiles).toMatchObject([
-    {id: maya, totalScore: SOLVED_SCORE},
-  ]);
+  expect(tablet.state.profiles).toMatchObject([{id: maya}]);
+  expect(tablet.score(maya)).toBe(SOLVED_SCORE);
 });
 
 test('deleting a team leaves its members without one', async () => {
@@ -202,13 +210,13 @@ test.each(['setMany', 'getMany'])(
     await tablet.solve(sam);
     await jest.advanceTimersByTimeAsync(60_000);
     expect(tablet.state.trouble.failing).toBe(true);
-    expect(tablet.profile(sam).totalScore).toBe(SOLVED_SCORE);
+    expect(tablet.score(sam)).toBe(SOLVED_SCORE);
 
     tablet.storage.fails = () => false;
     await jest.advanceTimersByTimeAsync(5_000);
     expect(tablet.state.trouble.failing).toBe(false);
     await tablet.launch();
-    expect(tablet.profile(sam).totalScore).toBe(SOLVED_SCORE);
+    expect(tablet.score(sam)).toBe(SOLVED_SCORE);
     expect((await tablet.history(sam))[0].logs).toHaveLength(7);
   },
 );

@@ -108,6 +108,10 @@ export class Tablet {
     return this.state.profiles.find(profile => profile.id === id)!;
   }
 
+  score(id: string) {
+    return this.state.totals[id].score;
+  }
+
   names() {
     return this.state.profiles.map(({name}) => name).sort();
   }

@@ -40,7 +40,7 @@ test('a game and a team reach the other tablet by themselves', async () => {
   one.store.saveTeam({id: newId(), name: 'Foxes', color: '#FF9482'});
   await one.solve(sam);
   await jest.advanceTimersByTimeAsync(30_000);
-  expect(other.profile(sam).totalScore).toBe(SOLVED_SCORE);
+  expect(other.score(sam)).toBe(SOLVED_SCORE);
   expect(await other.everything()).toEqual(await one.everything());
   expect(other.state.sync).toMatchObject({
     state: 'idle',
@@ -55,7 +55,7 @@ test('points won on two tablets add up, though one pushes late', async () => {
   await syncAll(one, other);
   one.connection = 'working';
   await syncAll(await one.relaunch(), other);
-  expect(other.profile(sam).totalScore).toBe(2 * SOLVED_SCORE);
+  expect(other.score(sam)).toBe(2 * SOLVED_SCORE);
   expect(await other.everything()).toEqual(await one.everything());
 });
 
@@ -95,7 +95,7 @@ test('a deleted child leaves the cloud, and a later edit does not bring them bac
 test('an unfinished game is offered only on its own tablet', async () => {
   (await one.startGame(sam)).answer();
   await syncAll(one, other);
-  expect(other.profile(sam).totalScore).toBe(11);
+  expect(other.score(sam)).toBe(11);
   expect((await other.store.openPlayer(sam))!.unfinished).toBeUndefined();
   expect(one.state.hasUnfinished[sam]).toBe(true);
 });
@@ -115,7 +115,7 @@ test.each(['offline', 'refuse'] as const)(
 
     one.connection = 'working';
     await jest.advanceTimersByTimeAsync(330_000);
-    expect(other.profile(sam).totalScore).toBe(60);
+    expect(other.score(sam)).toBe(60);
   },
 );
 
@@ -129,7 +129,7 @@ test('play is saved while the cloud does not answer, and synced afterwards', asy
 
   one.connection = 'slow';
   await jest.advanceTimersByTimeAsync(120_000);
-  expect(other.profile(sam).totalScore).toBe(SOLVED_SCORE);
+  expect(other.score(sam)).toBe(SOLVED_SCORE);
 });
 
 test('an answer given during a push is pushed too', async () => {
@@ -143,7 +143,7 @@ test('an answer given during a push is pushed too', async () => {
   });
   await one.store.upkeep.sync();
   await other.settle();
-  expect(other.profile(sam).totalScore).toBe(22);
+  expect(other.score(sam)).toBe(22);
 });
 
 test('a store connected later gets everything, in bounded batches', async () => {
@@ -185,10 +185,9 @@ describe('a record in the cloud', () => {
   test('cannot set a score', async () => {
     await plant({});
     await other.settle();
-    expect(other.profile(sam)).toMatchObject({
-      totalScore: 0,
-      updatedAt: expect.stringMatching(/^2030/),
-    });
+    expect(other.profile(sam).updatedAt).toMatch(/^2030/);
+    expect(other.score(sam)).toBe(0);
+    expect(other.everyByte()).not.toContain('"totalScore":999');
   });
 
   test('that is damaged blocks nothing', async () => {

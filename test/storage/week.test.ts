@@ -83,9 +83,9 @@ test.each([1, 2])(
     expect(gamesOfLeavers).toBe(9);
     expect(textOf(cloudRows)).not.toContain('Leaver');
     expect(
-      agreed.players.map(({profile, stickers, games}) => ({
+      agreed.players.map(({profile, totals, stickers, games}) => ({
         id: profile.id,
-        score: profile.totalScore,
+        score: totals.score,
         answers: games.flatMap(({logs}) => logs).length,
         figures: new Set(stickers.map(({tangramId}) => tangramId)),
       })),

@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, SPACE} from '../../config/tokens';
+import {useTotalScore} from '../../hooks/useAppStore';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import type {Loaded} from '../../hooks/useStoreRead';
 import type {OpenPlayer} from '../../storage';
@@ -32,8 +33,9 @@ export function PlayerCard({profile, player}: PlayerCardProps): ReactElement {
   const startSolo = useStartSolo();
   const {landscape} = useScreenSize();
   const profileId = profile.id;
+  const score = useTotalScore(profileId);
   const totals = [
-    {name: 'score', Glyph: Star, color: COLORS.sun, count: profile.totalScore},
+    {name: 'score', Glyph: Star, color: COLORS.sun, count: score},
     {
       name: 'solved',
       Glyph: Shapes,

@@ -1,5 +1,6 @@
 import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useTotalScore} from '../../hooks/useAppStore';
 import {usePlayer} from '../../hooks/usePlayer';
 import type {Profile} from '../../types/profile';
 import {Card} from '../common/Card';
@@ -22,7 +23,7 @@ interface ProfileSectionsProps {
 /** The child's part first, then what an adult reads. */
 export function ProfileSections({profile}: ProfileSectionsProps): ReactElement {
   const {t} = useTranslation();
-  const short = profile.totalScore === 0;
+  const short = useTotalScore(profile.id) === 0;
   const beside = useTwoColumns({short});
   const player = usePlayer(profile.id);
   // The Play button does not wait for the charts below it to be drawn.

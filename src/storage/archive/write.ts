@@ -10,6 +10,7 @@ import {readDerived} from '../derived';
 import type {Classwork, Entry, EntryOf} from '../entries';
 import {gameIdOf, monthOf, newestFirst} from '../gameIndex';
 import {readIndex, readLogs} from '../history';
+import {scored} from '../people';
 import {isPlayer, readRoster} from '../roster';
 import {ROWS, type Row} from '../rows';
 import type {Transaction} from '../transaction';
@@ -49,7 +50,10 @@ interface GameBatch {
 async function readPeople(tx: Transaction, only?: string) {
   const {players, teams, deleted} = await readRoster(tx);
   const wanted = players.filter(id => !only || id === only);
-  const profiles = present(await tx.getAll(wanted.map(ROWS.profile)));
+  const profiles: EntryOf<'profile'>[] = [];
+  for (const entry of present(await tx.getAll(wanted.map(ROWS.profile)))) {
+    profiles.push(await scored(tx, entry));
+  }
   const others = await tx.getAll<Entry>([
     ...(only ? [] : deleted).map(ROWS.tombstone),
     ...teams
