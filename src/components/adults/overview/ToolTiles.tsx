@@ -6,10 +6,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, RADIUS, SPACE} from '../../../config/tokens';
-import {useScreenSize} from '../../../hooks/useScreenSize';
 import {Springy} from '../../common/Springy';
 import {useTone} from '../../common/tones';
 import {Words} from '../../common/Words';
+import {useTwoColumns} from '../../layout/Columns';
 import {useScreens} from '../../layout/navigation';
 
 const TOOLS = [
@@ -27,24 +27,24 @@ const TOOLS = [
 export function ToolTiles(): ReactElement {
   const {t} = useTranslation();
   const screens = useScreens();
-  const {tablet} = useScreenSize();
+  const wide = useTwoColumns();
   const {face} = useTone('quiet');
   return (
-    <View style={[styles.tiles, tablet && styles.roomy]}>
+    <View style={[styles.tiles, wide && styles.roomy]}>
       {TOOLS.map(({route, name, icon: Glyph, fill}) => (
         <Springy
           key={route}
           label={t(`adults.tools.${name}`)}
           accessibilityHint={t(`adults.tools.${name}Hint`)}
           onPress={() => screens.navigate(route)}
-          style={[styles.tile, tablet ? styles.quarter : styles.half, face]}>
+          style={[styles.tile, wide ? styles.quarter : styles.half, face]}>
           <View style={[styles.badge, {backgroundColor: fill}]}>
             <Glyph size={22} color={COLORS.ink} strokeWidth={2.5} />
           </View>
-          <Words variant={tablet ? 'heading' : 'strong'}>
+          <Words variant={wide ? 'heading' : 'strong'}>
             {t(`adults.tools.${name}`)}
           </Words>
-          {tablet && (
+          {wide && (
             <Words variant="caption" soft>
               {t(`adults.tools.${name}Hint`)}
             </Words>
