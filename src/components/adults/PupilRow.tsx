@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import type {Profile} from '../../types/profile';
 import {Springy} from '../common/Springy';
+import {useSurfaceColors} from '../common/surface';
 import {Words} from '../common/Words';
 import {useScreens} from '../layout/navigation';
 import {Portrait} from '../profile/Portrait';
@@ -28,11 +29,12 @@ export function PupilRow({
   framed,
 }: PupilRowProps): ReactElement {
   const screens = useScreens();
+  const {edge} = useSurfaceColors();
   return (
     <Springy
       label={[profile.name, detail, figure].join(', ')}
       onPress={() => screens.navigate('ProfileDetail', {profileId: profile.id})}
-      style={[styles.row, framed && styles.framed]}>
+      style={[styles.row, framed && [styles.framed, {borderColor: edge}]]}>
       <Portrait avatar={profile.avatar} size={40} />
       <View style={styles.who}>
         <Words variant="strong">{profile.name}</Words>
@@ -70,7 +72,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     borderWidth: 1,
     borderRadius: RADIUS.md,
-    borderColor: COLORS.paperEdge,
     backgroundColor: COLORS.white,
   },
   who: {flex: 1},

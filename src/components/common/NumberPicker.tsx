@@ -2,6 +2,7 @@ import {Picker} from '@react-native-picker/picker';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, FONTS, RADIUS, SPACE, TOUCH_SIZE} from '../../config/tokens';
+import {useSurfaceColors} from './surface';
 
 interface NumberPickerProps {
   label: string;
@@ -17,8 +18,9 @@ export function NumberPicker({
   value,
   onChange,
 }: NumberPickerProps): ReactElement {
+  const {edge} = useSurfaceColors('paper');
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, {borderColor: edge}]}>
       <Picker
         mode="dropdown"
         accessibilityLabel={label}
@@ -48,7 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     borderWidth: 2,
     borderBottomWidth: 4,
-    borderColor: COLORS.paperEdge,
     backgroundColor: COLORS.white,
     paddingHorizontal: SPACE.xs,
   },
