@@ -5,7 +5,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {PIECE_COUNT} from '../../config/limits';
-import {COLORS, RADIUS, SPACE} from '../../config/tokens';
+import {COLORS, MAX_TEXT_SCALE, RADIUS, SPACE} from '../../config/tokens';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {Avatar} from '../../types/profile';
 import {useSurfaceColors} from '../common/surface';
@@ -21,9 +21,9 @@ const MARKS = {
 export type Standing = keyof typeof MARKS;
 
 export const CHIP_SIZES = {
-  tight: {face: 22, variant: 'caption'},
-  usual: {face: 28, variant: 'caption'},
-  roomy: {face: 40, variant: 'strong'},
+  tight: {face: 22, variant: 'caption', mostScale: 1},
+  usual: {face: 28, variant: 'caption', mostScale: MAX_TEXT_SCALE},
+  roomy: {face: 40, variant: 'strong', mostScale: 1.15},
 } as const;
 
 export interface Rival {
@@ -52,7 +52,7 @@ export const RivalChip = memo(function Chip({
 }: RivalChipProps): ReactElement {
   const {t} = useTranslation();
   const {edge} = useSurfaceColors();
-  const {face, variant} = CHIP_SIZES[size];
+  const {face, variant, mostScale} = CHIP_SIZES[size];
   const mark = MARKS[standing];
   const away = standing === 'away';
   const label = t(`together.rivals.${standing}`, {name, placed});
@@ -90,13 +90,17 @@ export const RivalChip = memo(function Chip({
         </View>
       )}
       {worded && (
-        <Words variant={variant} numberOfLines={1} style={styles.name}>
+        <Words
+          variant={variant}
+          maxFontSizeMultiplier={mostScale}
+          numberOfLines={1}
+          style={styles.name}>
           {away ? t('together.rivals.disconnected') : name}
         </Words>
       )}
       <Words
         variant={variant}
-        allowFontScaling={worded}
+        maxFontSizeMultiplier={worded ? mostScale : 1}
         style={[styles.count, size === 'tight' && styles.close]}>
         {t('together.rivals.count', {placed})}
       </Words>

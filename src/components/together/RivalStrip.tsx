@@ -21,7 +21,7 @@ import {CHIP_SIZES, RivalChip, type Rival, type Standing} from './RivalChip';
 
 /** The width that a count, a name or "disconnected" adds to a chip's face. */
 const COUNT = 40;
-const NAME = 40;
+const NAME = {usual: 40, roomy: 56};
 const DISCONNECTED = 110;
 /** The least that a face and a count take. */
 const TIGHT_CHIP = 55;
@@ -111,7 +111,10 @@ export function RivalStrip({match, trouble}: RivalStripProps): ReactElement {
           key={rival.profileId}
           {...rival}
           size={tight ? 'tight' : usualSize}
-          worded={rival.standing === 'away' || spare >= present.length * NAME}
+          worded={
+            rival.standing === 'away' ||
+            spare >= present.length * NAME[usualSize]
+          }
         />
       ))}
       {crowded && (
