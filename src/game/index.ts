@@ -3,6 +3,7 @@ export {localMatch, type Match} from './match';
 export {neededBy, nextAward, receiversFor} from './needs';
 export {participantOf, recordOf, resumeGame, type SavedSide} from './records';
 export {reduceGame} from './reducer';
+export {refitted} from './refit';
 export {
   boardOf,
   contestants,

@@ -1,5 +1,6 @@
 import type {GameParticipant, GameRecord} from '../types/game';
 import type {Profile} from '../types/profile';
+import {refitted} from './refit';
 import {boardOf, contestants, hasSolved, playerOf, scoreOf} from './selectors';
 import {newPlayer, seatOf} from './start';
 import type {GameBoard, GameState, Player} from './state';
@@ -67,7 +68,8 @@ export function resumeGame(sides: readonly SavedSide[]): GameState {
   const {game, others} =
     records.find(record => record.game.state === 'playing') ?? records[0];
   const boards = new Map<string, GameBoard>();
-  const players = sides.map(({profile, record}): Player => {
+  const players = sides.map(({profile, record: saved}): Player => {
+    const record = refitted(saved);
     const {deviceId, teamId} = record.participant;
     const player = newPlayer({...seatOf(profile, deviceId), teamId}, game.mode);
     boards.set(player.boardId, {id: player.boardId, placed: record.placed});

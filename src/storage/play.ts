@@ -1,3 +1,4 @@
+import {refitted} from '../game';
 import {foldGame, foldLog, type ProgressSummary} from '../progress';
 import type {Files} from '../services/files';
 import type {GameRecord} from '../types/game';
@@ -73,6 +74,16 @@ async function readIfUnfinished(
     : undefined;
 }
 
+/** As it will be resumed, which is how it is offered. */
+async function readWaitingGame(
+  tx: Transaction,
+  id: string,
+  gameId: string | undefined,
+): Promise<GameRecord | undefined> {
+  const record = await readIfUnfinished(tx, id, gameId);
+  return record && refitted(record);
+}
+
 export async function loadPlayer(tx: Transaction, id: string): Promise<void> {
   if (await isPlayer(tx, id)) {
     await tx.load([ROWS.card(id), ROWS.learning(id), ROWS.contents(id)]);
@@ -80,7 +91,7 @@ export async function loadPlayer(tx: Transaction, id: string): Promise<void> {
     const player: OpenPlayer = {
       summary: await readSummary(tx, id),
       stickers: await readStickers(tx, id),
-      unfinished: await readIfUnfinished(tx, id, unfinishedId),
+      unfinished: await readWaitingGame(tx, id, unfinishedId),
     };
     tx.show(({players}) => ({players: {[id]: player, ...players}}));
     tx.show(withUnfinished(id, player.unfinished));
@@ -145,7 +156,7 @@ export async function putStep(
     unfinishedAfter(
       await readIfUnfinished(tx, id, card.unfinishedId),
       entry.value,
-    ) ?? (await readIfUnfinished(tx, id, soloId));
+    ) ?? (await readWaitingGame(tx, id, soloId));
   const isLatest = log && log.at > (card.lastAnswerAt ?? '');
   putSummary(
     tx,

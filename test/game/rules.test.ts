@@ -192,9 +192,9 @@ describe('in teams', () => {
 });
 
 describe('saved and resumed', () => {
-  const sideOf = (state, {profileId, name, avatar}) => ({
+  const sideOf = (state, {profileId, name, avatar}, at = AT) => ({
     profile: {id: profileId, name, avatar},
-    record: recordOf(state, profileId, AT),
+    record: recordOf(state, profileId, at),
   });
 
   test('a split game comes back as it was', () => {
@@ -204,6 +204,61 @@ describe('saved and resumed', () => {
     earnPieces(match, mia, 2);
     const sides = SEATS.slice(0, 2).map(seat => sideOf(state(), seat));
     expect(resumeGame(sides)).toEqual(state());
+  });
+
+  test('however often its figure is redrawn, a game keeps its pieces and points, and can be solved', () => {
+    const modes = fc.constantFrom(...Object.keys(PLAYERS));
+    const owned = state =>
+      [
+        ...boardOf(state, sam).placed.map(({piece}) => piece),
+        ...kindsHeld(state, sam),
+      ].sort();
+    fc.assert(
+      fc.property(modes, fc.nat(), (mode, seed) => {
+        const random = seededRandom(seed);
+        const seats = SEATS.slice(0, Math.min(PLAYERS[mode], 2));
+        let {match} = begin(mode, oneOf(TANGRAMS, random).id);
+        for (
+          let turn = 1;
+          turn < 500 && !hasSolved(match.getState(), sam);
+          turn++
+        ) {
+          const before = match.getState();
+          if (
+            turn % 9 === 0 &&
+            turn < 40 &&
+            !hasSolved(before, seats.at(-1).profileId)
+          ) {
+            const game = {
+              ...before.game,
+              tangramId: oneOf(TANGRAMS, random).id,
+            };
+            const after = resumeGame(
+              seats.map(seat =>
+                sideOf(
+                  {...before, game},
+                  seat,
+                  new Date(now() + turn).toISOString(),
+                ),
+              ),
+            );
+            expect(owned(after)).toEqual(owned(before));
+            expect(scoreOf(after, sam)).toBe(scoreOf(before, sam));
+            match = localMatch(after, now);
+          }
+          match.send(
+            anyMove(match.getState(), oneOf(seats, random).profileId, random),
+          );
+          expect(pieceFaults(match.getState())).toEqual([]);
+        }
+        const record = v.parse(
+          GameRecordSchema,
+          recordOf(match.getState(), sam, AT),
+        );
+        expect(record.participant.solved).toBe(true);
+      }),
+      {seed: 1, numRuns: 60},
+    );
   });
 
   test('a network game goes on alone, keeps the rivals, and claims no win', () => {

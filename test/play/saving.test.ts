@@ -107,6 +107,28 @@ test('closed after any move, a split game opens as it stood with every answer', 
     {numRuns: 30},
   ));
 
+test('a piece that a redrawn figure has no place for is back in the tray', async () => {
+  const {match} = await start(SAM);
+  fillBoard(match, SAM, 3);
+  const [record] = await gamesOf(SAM);
+  const [first, second, third] = record.placed;
+  store.saveGame({
+    ...record,
+    placed: [first, {...second, x: second.x + 9}, third],
+  });
+  await restart();
+
+  expect((await store.openPlayer(SAM)).unfinished).toMatchObject({
+    placed: [first, third],
+    held: [{piece: second.piece}],
+  });
+  const resumed = await sitDown(await savedLocalGame(store, SAM));
+  resumed.match.send(drop(resumed.match.getState(), SAM));
+  fillBoard(resumed.match, SAM);
+  await restart();
+  expect(pointsOf(SAM)).toBe(177);
+});
+
 test('a piece left loose on the board lies there after a restart', async () => {
   const {match, saver, answer} = await start(SAM);
   answer(SAM);
