@@ -1,7 +1,8 @@
 import type {Page} from '@playwright/test';
 import {readFile, truncate, writeFile} from 'node:fs/promises';
-import {cloudSwitch} from '../../dev/switches';
+import {classroomSwitch, cloudSwitch} from '../../dev/switches';
 import {BACKUP_MAX_BYTES} from '../../src/config/storage';
+import {enterCode} from './support/classroom';
 import {
   button,
   choice,
@@ -12,7 +13,7 @@ import {
   shown,
   test,
 } from './support/device';
-import {playToSummary, startSolo} from './support/play';
+import {earnPieces, playToSummary, startSolo} from './support/play';
 import {createProfile} from './support/profiles';
 import {holdUntilGone} from './support/touch';
 
@@ -103,6 +104,29 @@ test('a backup carries a family to another device, and adds nothing twice', asyn
 
   await reload(other);
   expect(await profileText(other, 'Sam')).toBe(sam);
+});
+
+test('a backup carries an activity and its results', async ({page}) => {
+  await launch(page);
+  await createProfile(page, 'Sam');
+  await flip(page, classroomSwitch, 'working');
+  await reload(page);
+  await enterCode(page, 'act-7');
+  await button(page, 'Sam').tap();
+  await earnPieces(page, 2);
+  await reload(page);
+  await openBackup(page);
+  const {text} = await backUp(page);
+
+  const other = await secondDevice(page);
+  await openBackup(other);
+  await chooseFile(other, text);
+  await expect(shown(other, 'It adds 1 activity.')).toBeVisible();
+  await confirmRestore(other);
+  await goBack(other, 1);
+  await button(other, 'Activities').tap();
+  await button(other, /^Multiplication, 10 questions/).tap();
+  await expect(button(other, /^Sam/)).toContainText('2 of');
 });
 
 test('a deleted pupil comes back from their own backup, once chosen', async ({
