@@ -1,12 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import Delete from 'lucide-react-native/icons/delete';
-import {memo, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSteadyCallback} from '../../hooks/useSteadyCallback';
 import {AnswerKey} from './AnswerKey';
 import {KeyRows} from './KeyRows';
 import type {PanelLayout} from './panelLayout';
 
-interface AnswerPadProps {
+interface PadKeysProps {
   layout: PanelLayout;
   /** Keys are named as a hardware keyboard names them. */
   onKey(key: string): void;
@@ -25,10 +27,10 @@ const TALL = [
 /** Room for four rows of keys, which only a tablet has. */
 const TALL_HEIGHT = 232;
 
-export const AnswerPad = memo(function Pad({
+const PadKeys = memo(function Keys({
   layout,
   onKey,
-}: AnswerPadProps): ReactElement {
+}: PadKeysProps): ReactElement {
   const {t} = useTranslation();
   const lookOf = (key: string) => {
     switch (key) {
@@ -63,3 +65,28 @@ export const AnswerPad = memo(function Pad({
     />
   );
 });
+
+interface AnswerPadProps extends PadKeysProps {
+  shown: boolean;
+}
+
+/** Twelve keys are slow to build, so the pad hides between the questions that need it. */
+export function AnswerPad({
+  shown,
+  layout,
+  onKey,
+}: AnswerPadProps): ReactElement {
+  const [built, setBuilt] = useState(shown);
+  if (shown && !built) {
+    setBuilt(true);
+  }
+  // A resting finger can lift after its key has gone.
+  const press = useSteadyCallback((key: string) => shown && onKey(key));
+  return (
+    <View style={!shown && styles.hidden}>
+      {built && <PadKeys layout={layout} onKey={press} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({hidden: {display: 'none'}});

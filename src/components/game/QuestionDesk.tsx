@@ -81,16 +81,7 @@ export function QuestionDesk({
 
   const {arrangement, gap, deskWidth, cardHeight, catSize} = layout;
   const catAbove = arrangement === 'beside';
-  const keys = question.options ? (
-    <AnswerOptions
-      options={question.options}
-      won={result?.given}
-      layout={layout}
-      onChoose={choose}
-    />
-  ) : (
-    <AnswerPad layout={layout} onKey={press} />
-  );
+  const missed = result?.correct === false;
   return (
     <View {...keyboard} style={[styles.desk, {gap}]}>
       <View style={[styles.asking, !catAbove && styles.row, {gap}]}>
@@ -108,16 +99,27 @@ export function QuestionDesk({
           inView={inView}
         />
       </View>
-      {result && !result.correct ? (
+      {missed && (
         <MissBox
           question={question}
           given={result.given}
           hasty={result.haste > 1}
           layout={layout}
         />
-      ) : (
-        keys
       )}
+      {!missed && question.options && (
+        <AnswerOptions
+          options={question.options}
+          won={result?.given}
+          layout={layout}
+          onChoose={choose}
+        />
+      )}
+      <AnswerPad
+        shown={!missed && !question.options}
+        layout={layout}
+        onKey={press}
+      />
     </View>
   );
 }
