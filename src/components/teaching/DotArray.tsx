@@ -10,6 +10,7 @@ import {Dots} from './Dots';
 
 const LARGEST_CELL = 48;
 const ARRAY_SHARE = 0.55;
+const CAPTION_LINES = 3;
 const LONGEST_COUNT = 36;
 
 /** Counting by rows: "8, 16, 24", with the middle left out of a long count. */
@@ -30,17 +31,18 @@ export function DotArray({
 }: ArrayPicture & Size): ReactElement {
   const {t} = useTranslation();
   const line = captionLine({width, height});
-  const cell = Math.min(
-    LARGEST_CELL,
-    (width * ARRAY_SHARE) / columns,
-    height / rows,
-  );
+  const cellIn = (across: number, down: number) =>
+    Math.min(LARGEST_CELL, across / columns, down / rows);
+  const besideWords = cellIn(width * ARRAY_SHARE, height);
+  const aboveWords = cellIn(width, height - CAPTION_LINES * line - SPACE.md);
+  const stacked = aboveWords >= besideWords;
+  const cell = Math.max(besideWords, aboveWords);
   const centres = Array.from({length: rows * columns}, (_, index) => ({
     x: ((index % columns) + 0.5) * cell,
     y: (Math.floor(index / columns) + 0.5) * cell,
   }));
   return (
-    <View style={[styles.row, {width}]}>
+    <View style={[styles.picture, !stacked && styles.row, {width}]}>
       <Svg width={columns * cell} height={rows * cell}>
         {Array.from({length: Math.ceil(rows / 2)}, (_, stripe) => (
           <Rect
@@ -55,7 +57,12 @@ export function DotArray({
         ))}
         <Dots centres={centres} cell={cell} unit={unit} />
       </Svg>
-      <View style={{maxWidth: width - columns * cell - SPACE.md}}>
+      <View
+        style={
+          stacked
+            ? styles.beneath
+            : {maxWidth: width - columns * cell - SPACE.md}
+        }>
         <Caption line={line}>
           {t('teaching.picture.array', {count: rows, each: columns * unit})}
         </Caption>
@@ -75,8 +82,9 @@ export function DotArray({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
+  row: {flexDirection: 'row'},
+  beneath: {alignItems: 'center'},
+  picture: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.md,
