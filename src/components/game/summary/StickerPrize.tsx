@@ -19,6 +19,8 @@ import {StickerArt} from '../../rewards/StickerArt';
 interface ShowcaseProps {
   tangram: Tangram;
   label: string;
+  /** Its column holds a second child's cards too. */
+  shared?: boolean;
   renderArt(size: number): ReactNode;
   children?: ReactNode;
 }
@@ -27,13 +29,14 @@ interface ShowcaseProps {
 function Showcase({
   tangram,
   label,
+  shared,
   renderArt,
   children,
 }: ShowcaseProps): ReactElement {
   const nameOf = useFigureName();
   const {width, tablet, landscape} = useScreenSize();
   const [room, measure] = useMeasuredWidth(width * 0.4);
-  const tall = tablet && !landscape;
+  const tall = tablet && !landscape && !shared;
   return (
     <Card style={[styles.prize, !tall && styles.row]}>
       {renderArt(Math.min(width * (landscape ? 0.19 : 0.36), tall ? 320 : 220))}
@@ -76,6 +79,7 @@ export function StickerPrize({
           ? t('game.summary.sticker')
           : t('game.summary.stickerFor', {name})
       }
+      shared={name !== undefined}
       renderArt={size => <StickerArt placed={placed} size={size} />}>
       <Words variant="strong" color={COLORS.sun}>
         {t('game.summary.bonus', {count: POINTS_PER_TANGRAM})}
