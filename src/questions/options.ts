@@ -1,3 +1,4 @@
+import {TOP_TABLE} from '../config/limits';
 import {
   FAR_OPTION_ODDS,
   FAR_OPTION_RATIO,
@@ -19,6 +20,11 @@ function subsets(items: readonly number[], size: number): number[][] {
       );
 }
 
+/** Nobody works out 521 × 455 by mistake. */
+function isLongProduct({skill, operandA, operandB}: Fact): boolean {
+  return skill === 'mul' && Math.min(operandA, operandB) > TOP_TABLE;
+}
+
 /** Every way to offer three plausible mistakes. */
 function wrongSets(fact: Fact, answer: number): number[][] {
   const usable = (values: number[]) =>
@@ -30,7 +36,9 @@ function wrongSets(fact: Fact, answer: number): number[][] {
 
   const likely = usable([
     ...around(1, fact.operandB),
-    ...SKILLS.map(skill => resultOf({...fact, skill})),
+    ...SKILLS.map(skill => ({...fact, skill}))
+      .filter(slip => !isLongProduct(slip))
+      .map(resultOf),
   ]);
   if (likely.length >= WRONG_OPTIONS) {
     return subsets(likely, WRONG_OPTIONS);

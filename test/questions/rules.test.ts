@@ -123,7 +123,10 @@ test('wrong options are likely mistakes, widened only when those run short', () 
         answer + 1,
         answer - b,
         answer + b,
-        ...SKILLS.map(skill => calculate(skill, a, b)),
+        // Nobody does a long multiplication by mistake.
+        ...SKILLS.filter(skill => skill !== 'mul' || Math.min(a, b) <= 12).map(
+          skill => calculate(skill, a, b),
+        ),
       ].filter(n => isCount(n) && n !== answer),
     );
     const widened = options.filter(n => n !== answer && !likely.has(n));
