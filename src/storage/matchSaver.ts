@@ -3,6 +3,7 @@ import type {GameRecord} from '../types/game';
 import type {QuestionLog} from '../types/question';
 import type {AppStore, SavedWithGame} from './appStore';
 import type {RowChange} from './deviceRows';
+import {abandoned} from './play';
 import {stickerFor} from './stickers';
 
 type Loose = GameRecord['loose'];
@@ -94,11 +95,7 @@ export class MatchSaver {
     const earlier = this.unfinishedOf(participant.profileId);
     const waits = earlier?.game.mode === 'solo' && game.mode !== 'solo';
     if (earlier && earlier.game.id !== game.id && !waits) {
-      this.store.saveGame({
-        ...earlier,
-        game: {...earlier.game, state: 'abandoned', endedAt: at},
-        updatedAt: at,
-      });
+      this.store.saveGame(abandoned(earlier, at));
     }
     this.store.saveGame(record, extras);
   }

@@ -44,6 +44,12 @@ export async function stamped<E extends Entry>(
   return {...entry, value: {...entry.value, updatedAt: stampAbove(seen, now)}};
 }
 
+/** Its points stay, and it is listed among the past games. */
+export function abandoned(record: GameRecord, at: string): GameRecord {
+  const game = {...record.game, state: 'abandoned', endedAt: at} as const;
+  return {...record, game, updatedAt: at};
+}
+
 /** The latest game in progress. */
 function unfinishedAfter(
   current: GameRecord | undefined,
@@ -118,12 +124,24 @@ export function withStep(step: GameStep, lastSaved?: GameRecord): Patch {
   };
 }
 
+/** The solo puzzle that waited beneath a shared game, if this game takes its place. */
+async function displacedBy(
+  tx: Transaction,
+  {game, participant: {profileId}}: GameRecord,
+): Promise<GameRecord | undefined> {
+  const {soloId} = await readDerived(tx, ROWS.card(profileId));
+  return game.mode === 'solo' && game.state === 'playing' && game.id !== soloId
+    ? readIfUnfinished(tx, profileId, soloId)
+    : undefined;
+}
+
 export async function putStep(
   tx: Transaction,
   files: Files,
   step: GameStep,
-  {deviceId, now}: Author,
+  author: Author,
 ): Promise<void> {
+  const {deviceId, now} = author;
   const id = step.record.participant.profileId;
   const gameId = step.record.game.id;
   await tx.load([
@@ -134,6 +152,11 @@ export async function putStep(
     ROWS.game(id, gameId),
     ROWS.logs(id, gameId, 0),
   ]);
+  const displaced = await displacedBy(tx, step.record);
+  if (displaced) {
+    const record = abandoned(displaced, step.record.updatedAt);
+    await putStep(tx, files, {record}, author);
+  }
   const summary = await readSummary(tx, id);
   const card = await readDerived(tx, ROWS.card(id));
   const entry = await stamped(

@@ -175,6 +175,23 @@ test('a solo puzzle waits while its child plays with a friend', async () => {
   expect(pointsOf(SAM)).toBe(177 + 188);
 });
 
+test('a new solo puzzle also ends the one that waited beneath a shared game', async () => {
+  const games = [];
+  for (const players of [[SAM], [SAM, MIA], [SAM]]) {
+    games.push(await start(...players));
+    games.at(-1).answer(SAM);
+  }
+  await restart();
+  const saved = await Promise.all(games.map(({id}) => store.readGame(SAM, id)));
+  expect(saved.map(({record}) => record.game.state)).toEqual([
+    'abandoned',
+    'abandoned',
+    'playing',
+  ]);
+  expect((await savedLocalGame(store, SAM)).game.id).toBe(games[2].id);
+  expect(pointsOf(SAM)).toBe(33);
+});
+
 test('the sticker is saved with the solve, while the slower child plays on', async () => {
   const {match, answer} = await start(SAM, MIA);
   answer(MIA);
