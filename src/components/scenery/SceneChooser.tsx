@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {SCENES} from '../../config/scenes';
 import {COLORS} from '../../config/tokens';
+import {useMeasuredWidth} from '../../hooks/useMeasuredWidth';
 import {useServices} from '../../hooks/useServices';
 import {SCENE_IDS, type SceneId} from '../../types/profile';
 import {Card} from '../common/Card';
@@ -12,7 +13,12 @@ import {Chip} from '../common/Chip';
 import {Landscape} from './Landscape';
 import {MotifArt} from './MotifArt';
 
-const WIDTH = 46;
+const PER_ROW = 5;
+const GAP = 6;
+
+/** A chip's padding and border, on both sides. */
+const CHIP_FRAME = 8;
+const NARROWEST_ROW = 280;
 
 interface SceneChooserProps {
   scene: SceneId;
@@ -25,10 +31,16 @@ export const SceneChooser = memo(function Chooser({
 }: SceneChooserProps): ReactElement {
   const {t} = useTranslation();
   const {Gradient} = useServices();
+  const [row, measure] = useMeasuredWidth(NARROWEST_ROW);
+  const width = Math.floor((row + GAP) / PER_ROW) - GAP - CHIP_FRAME;
   const title = t('profile.scene.title', {scene: t(`profile.scene.${chosen}`)});
   return (
     <Card paper icon={MountainSnow} title={title}>
-      <View role="radiogroup" aria-label={title} style={styles.scenes}>
+      <View
+        role="radiogroup"
+        aria-label={title}
+        onLayout={measure}
+        style={styles.scenes}>
         {SCENE_IDS.map(scene => (
           <Chip
             key={scene}
@@ -36,16 +48,20 @@ export const SceneChooser = memo(function Chooser({
             chosen={scene === chosen}
             onPress={() => onChange({scene})}
             style={styles.chip}>
-            <View style={styles.picture}>
+            <View style={[styles.picture, {width}]}>
               <Gradient
                 colors={SCENES[scene].sky}
                 style={StyleSheet.absoluteFill}
               />
-              <Landscape scene={SCENES[scene]} width={WIDTH} height={34} />
+              <Landscape
+                scene={SCENES[scene]}
+                width={width}
+                height={0.74 * width}
+              />
               <Svg
                 aria-hidden
-                width={WIDTH}
-                height={WIDTH}
+                width={width}
+                height={width}
                 viewBox="-4 -6.8 8 8"
                 style={styles.emblem}>
                 <MotifArt
@@ -70,13 +86,10 @@ const styles = StyleSheet.create({
   scenes: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    // Two rows of five on any screen.
-    maxWidth: 320,
-    alignSelf: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: GAP,
   },
   chip: {paddingHorizontal: 2, paddingVertical: 2},
   emblem: {position: 'absolute'},
-  picture: {width: WIDTH, height: 68, borderRadius: 12, overflow: 'hidden'},
+  picture: {aspectRatio: 0.68, borderRadius: 12, overflow: 'hidden'},
 });
