@@ -119,10 +119,16 @@ test('leaving asks first, and the game can be finished later or ended now', asyn
 }) => {
   const [mia, sam] = await sitDown(page);
   await answerRightly(mia);
+  // The question faces the child who asked, so its title is on the side away from them.
+  const facesNearChild = async () =>
+    (await middleOf(button(page, 'Close'))).y <
+    (await middleOf(button(page, 'Keep playing'))).y;
   await button(sam, 'Leave game').tap();
+  expect(await facesNearChild()).toBe(false);
   await button(page, 'Keep playing').tap();
   await answerRightly(mia);
   await button(mia, 'Leave game').tap();
+  expect(await facesNearChild()).toBe(true);
   await button(page, 'Finish later').tap();
 
   await button(page, 'Play solo').tap();

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -12,6 +12,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {COLORS, SPACE} from '../../config/tokens';
 import {useSafePadding} from '../../hooks/useSafePadding';
 import {Card} from './Card';
+import {UpsideDownContext} from './DialogFacing';
 import {RoundButton} from './RoundButton';
 import {useDialogTurn} from './useDialogTurn';
 import {Words} from './Words';
@@ -33,6 +34,7 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const {t} = useTranslation();
   const safePadding = useSafePadding();
+  const upsideDown = useContext(UpsideDownContext);
   if (!useDialogTurn()) {
     return null;
   }
@@ -47,7 +49,13 @@ export function Dialog({
       {/* On Android a modal lies outside the app's own gesture root. */}
       <GestureHandlerRootView style={[styles.scrim, safePadding]}>
         <KeyboardAvoidingView behavior="padding" style={styles.middle}>
-          <Card paper style={[styles.card, wide && styles.wide]}>
+          <Card
+            paper
+            style={[
+              styles.card,
+              wide && styles.wide,
+              upsideDown && styles.upsideDown,
+            ]}>
             <View style={styles.heading}>
               <Words variant="title" role="heading" style={styles.title}>
                 {title}
@@ -80,6 +88,7 @@ const styles = StyleSheet.create({
   },
   card: {width: '100%', maxWidth: 440, flexShrink: 1, padding: 0, gap: 0},
   wide: {maxWidth: 720},
+  upsideDown: {transform: [{rotate: '180deg'}]},
   heading: {
     flexDirection: 'row',
     gap: SPACE.sm,

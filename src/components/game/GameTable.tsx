@@ -17,6 +17,7 @@ import {useSafePadding} from '../../hooks/useSafePadding';
 import {useScene} from '../../hooks/useScene';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useSteadyCallback} from '../../hooks/useSteadyCallback';
+import {useUpsideDownDialogs} from '../common/DialogFacing';
 import type {Assignment} from './assignment';
 import {PlayerPanel} from './PlayerPanel';
 
@@ -46,17 +47,24 @@ export function GameTable({
   const store = useAppStore();
   const safePadding = useSafePadding();
   const {tablet} = useScreenSize();
-  // Read once: a stored profile is replaced on every save.
+  // Read once, so that a synced edit does not change a game under way.
   const [[near, far]] = useState(() =>
     match.profileIds.map(id =>
       store.state.getState().profiles.find(profile => profile.id === id),
     ),
   );
   const tangram = findTangram(match.getState().game.tangramId);
-  const leave = useSteadyCallback(onLeave);
+  const [farAsked, setFarAsked] = useState(false);
+  const leave = (isFar: boolean): void => {
+    setFarAsked(isFar);
+    onLeave();
+  };
+  const nearLeaves = useSteadyCallback(() => leave(false));
+  const farLeaves = useSteadyCallback(() => leave(true));
+  useUpsideDownDialogs(farAsked && paused === true);
   useScene(near?.scene);
   useKeepAwake();
-  useBackButton(leave);
+  useBackButton(nearLeaves);
 
   const [celebrated, setCelebrated] = useState<readonly string[]>([]);
   const noteCelebrated = useCallback(
@@ -88,7 +96,7 @@ export function GameTable({
           paused={paused}
           waiting={!done && celebrated.includes(profile.id)}
           onCelebrated={noteCelebrated}
-          onLeave={leave}
+          onLeave={profile === far ? farLeaves : nearLeaves}
         />
       ),
   );

@@ -1,6 +1,7 @@
 import {memo, useState, type ReactElement} from 'react';
 import {DEFAULT_SCENE, SceneContext} from '../../hooks/useScene';
 import {ClassroomProvider} from '../adults/ClassroomProvider';
+import {DialogFacing} from '../common/DialogFacing';
 import {StickerPress} from '../rewards/StickerPress';
 import {Backdrop} from '../scenery/Backdrop';
 import {ScreenStack} from './ScreenStack';
@@ -8,7 +9,9 @@ import {ScreenStack} from './ScreenStack';
 const Screens = memo(function ScreensInClass(): ReactElement {
   return (
     <ClassroomProvider>
-      <ScreenStack />
+      <DialogFacing>
+        <ScreenStack />
+      </DialogFacing>
     </ClassroomProvider>
   );
 });
