@@ -1,5 +1,11 @@
-import {foldHistory, type GameChange} from '../progress';
+import {
+  foldHistory,
+  sumTallies,
+  type GameChange,
+  type Learning,
+} from '../progress';
 import type {Files} from '../services/files';
+import type {GameRecord} from '../types/game';
 import type {QuestionLog} from '../types/question';
 import {grouped} from './batches';
 import {noteChange, queueForSync} from './changes';
@@ -118,17 +124,15 @@ function inOrderAsked(logs: QuestionLog[]): QuestionLog[] {
   );
 }
 
-async function lacksLogs(
-  tx: Transaction,
-  id: string,
-  games: GameChange[],
-): Promise<boolean> {
-  for (const {record} of games.filter(({previous}) => !previous)) {
-    if ((await readLogs(tx, id, record.game.id)).length < answersIn(record)) {
-      return true;
-    }
-  }
-  return false;
+/** Whether each answer of a game is in the summary, or among these logs. */
+function hasEveryLog(
+  record: GameRecord,
+  {recentGames}: Learning,
+  logs: QuestionLog[] = [],
+): boolean {
+  const recent = recentGames.find(({gameId}) => gameId === record.game.id);
+  const {answered} = sumTallies(Object.values(recent?.skills ?? {}));
+  return answered + logs.length >= answersIn(record);
 }
 
 /** Totals are right at once. The rest can only be folded in order of time. */
@@ -149,7 +153,8 @@ async function mergeHistory(
     games.push({record: entry.value, previous});
   }
   const logs = inOrderAsked(ofKind('log', entries).map(({value}) => value));
-  for (const [gameId, added] of grouped(logs, log => log.gameId)) {
+  const addedTo = grouped(logs, log => log.gameId);
+  for (const [gameId, added] of addedTo) {
     const known = await readLogs(tx, id, gameId);
     await putLogs(tx, id, gameId, inOrderAsked([...known, ...added]));
   }
@@ -157,9 +162,15 @@ async function mergeHistory(
   const {late = 0, lastAnswerAt} = card;
   const isInOrder = !late && logs.every(({at}) => at >= (lastAnswerAt ?? ''));
   const folded = isInOrder ? logs : [];
-  // Only a rebuild counts the day of a game whose logs are gone.
+  // A game's other logs came long before or are gone. Only a rebuild finds out.
   const isWhole =
-    isInOrder && !isRecounted && !(await lacksLogs(tx, id, games));
+    isInOrder &&
+    !isRecounted &&
+    games.every(
+      ({record, previous}) =>
+        previous ||
+        hasEveryLog(record, before.learning, addedTo.get(record.game.id)),
+    );
   const {totals, learning} = foldHistory(before, games, folded);
   // A badge stays with the game that earned it, so the rebuild awards them.
   const {badges} = isWhole ? learning : before.learning;

@@ -146,6 +146,20 @@ test('an answer given during a push is pushed too', async () => {
   expect(other.score(sam)).toBe(22);
 });
 
+test('answers count though a rebuild comes between them and their game', async () => {
+  const {push, real} = await spyOnOne();
+  await one.solve(sam, TANGRAMS[0]);
+  await other.solve(sam, TANGRAMS[1]);
+  push.mockImplementationOnce(async records => {
+    await real.push(records.filter(({kind}) => kind === 'log'));
+    throw new Error('Cut off');
+  });
+  await one.store.upkeep.sync();
+  await other.settle();
+  await syncAll(one, other);
+  expect(other.state.players[sam]!.summary.learning.memory.asked).toBe(14);
+});
+
 test('a store connected later gets everything, in bounded batches', async () => {
   one = await new Tablet().launchWithSample({pupils: 7, games: 25, days: 60});
   one.store.deleteProfile(one.state.profiles[1].id);
