@@ -86,23 +86,25 @@ export function useQuestionTurn({
       return;
     }
     const correct = given === blankValue(question);
-    const at = new Date().toISOString();
-    const log = {
-      ...question,
-      id: newId(),
-      gameId,
-      profileId,
-      given,
-      correct,
-      ms: clock.read(),
-      at,
-      updatedAt: at,
-    };
-    const haste = hasteAfter(last.current.haste, log);
-    last.current = {question, haste};
+    const ms = clock.read();
+    last.current.question = question;
     verdict.value = correct ? 'right' : 'miss';
     // A new piece or a picture takes an old tablet several frames to render.
     afterNextFrame(() => {
+      const at = new Date().toISOString();
+      const log = {
+        ...question,
+        id: newId(),
+        gameId,
+        profileId,
+        given,
+        correct,
+        ms,
+        at,
+        updatedAt: at,
+      };
+      const haste = hasteAfter(last.current.haste, log);
+      last.current.haste = haste;
       setTurn({question, result: {given, correct, haste}});
       onAnswer(log);
     });
