@@ -6,6 +6,7 @@ import {previewDevice} from './device';
 import {previewNetwork} from './network';
 import {loadSample} from './sample';
 import {previewStorage} from './storage';
+import {withholdMouseEventsAfterTaps} from './touches';
 
 const query = new URLSearchParams(location.search);
 const device = query.get('device') ?? '1';
@@ -24,4 +25,5 @@ if (sample !== 'none') {
   await loadSample(services.storage, sample);
 }
 
+withholdMouseEventsAfterTaps();
 createRoot(document.getElementById('app')!).render(<App services={services} />);
