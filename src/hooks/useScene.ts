@@ -5,12 +5,21 @@ import {requiredContext} from './requiredContext';
 
 export const DEFAULT_SCENE: SceneId = 'twilight';
 
+export interface Staging {
+  scene: SceneId;
+  /** Behind a game, the sky drifts but neither twinkles nor glows. */
+  calm: boolean;
+}
+
 const [SceneContext, useShowScene] =
-  requiredContext<(scene: SceneId) => void>('Scene');
+  requiredContext<(staging: Staging) => void>('Scene');
 export {SceneContext};
 
 /** Shows the scene behind the stack while the calling screen is on top. */
-export function useScene(scene: SceneId = DEFAULT_SCENE): void {
+export function useScene(
+  scene: SceneId = DEFAULT_SCENE,
+  {calm = false}: {calm?: boolean} = {},
+): void {
   const show = useShowScene();
-  useFocusEffect(useCallback(() => show(scene), [show, scene]));
+  useFocusEffect(useCallback(() => show({scene, calm}), [show, scene, calm]));
 }

@@ -8,6 +8,7 @@ import {useComfort} from './useComfort';
 export function useSway(
   keyframes: CSSAnimationKeyframes,
   ms: number,
+  resting = false,
 ): CSSAnimationProperties | undefined {
   return useComfort().reducedMotion
     ? undefined
@@ -16,6 +17,7 @@ export function useSway(
         animationDuration: ms,
         animationDirection: 'alternate',
         animationIterationCount: 'infinite',
+        animationPlayState: resting ? 'paused' : 'running',
         animationTimingFunction: 'ease-in-out',
       };
 }

@@ -62,7 +62,7 @@ export function GameTable({
   const nearLeaves = useSteadyCallback(() => leave(false));
   const farLeaves = useSteadyCallback(() => leave(true));
   useUpsideDownDialogs(farAsked && paused === true);
-  useScene(near?.scene);
+  useScene(near?.scene, {calm: true});
   useKeepAwake();
   useBackButton(nearLeaves);
 

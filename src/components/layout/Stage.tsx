@@ -18,10 +18,10 @@ const Screens = memo(function ScreensInClass(): ReactElement {
 
 /** The scene, and the screens in front of it. */
 export function Stage(): ReactElement {
-  const [scene, showScene] = useState(DEFAULT_SCENE);
+  const [staging, showScene] = useState({scene: DEFAULT_SCENE, calm: false});
   return (
     <StickerPress>
-      <Backdrop scene={scene} />
+      <Backdrop {...staging} />
       <SceneContext value={showScene}>
         <Screens />
       </SceneContext>

@@ -1,13 +1,13 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {SCENES} from '../../config/scenes';
 import {COLORS} from '../../config/tokens';
 import {useComfort} from '../../hooks/useComfort';
+import type {Staging} from '../../hooks/useScene';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {useServices} from '../../hooks/useServices';
 import {useSway} from '../../hooks/useSway';
-import type {SceneId} from '../../types/profile';
 import {Landscape} from './Landscape';
 import {Sky} from './Sky';
 
@@ -17,15 +17,14 @@ const GLOW = {
   to: {transform: [{translateY: 120}]},
 };
 
-interface BackdropProps {
-  scene: SceneId;
-}
-
-export function Backdrop({scene: id}: BackdropProps): ReactElement {
+export const Backdrop = memo(function Scenery({
+  scene: id,
+  calm,
+}: Staging): ReactElement {
   const {Gradient} = useServices();
   const {highContrast} = useComfort();
   const {width, height} = useScreenSize();
-  const glow = useSway(GLOW, 12_000);
+  const glow = useSway(GLOW, 12_000, calm);
   const scene = SCENES[id];
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
@@ -34,7 +33,7 @@ export function Backdrop({scene: id}: BackdropProps): ReactElement {
           <Animated.View style={[StyleSheet.absoluteFill, styles.tall, glow]}>
             <Gradient colors={scene.sky} style={StyleSheet.absoluteFill} />
           </Animated.View>
-          <Sky scene={scene} />
+          <Sky scene={scene} calm={calm} />
           <Landscape
             scene={scene}
             width={width}
@@ -44,7 +43,7 @@ export function Backdrop({scene: id}: BackdropProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   backdrop: {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {Scene} from '../../config/scenes';
@@ -39,7 +39,7 @@ interface LandscapeProps {
 }
 
 /** The still scenery along the bottom of its parent. A wider one shows more of it. */
-export function Landscape({
+export const Landscape = memo(function Land({
   scene,
   width,
   height,
@@ -72,7 +72,7 @@ export function Landscape({
       />
     </Svg>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bottom: {position: 'absolute', left: 0, bottom: 0},

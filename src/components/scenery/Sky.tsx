@@ -34,6 +34,11 @@ const DRIFT = {
 };
 const TWINKLE = {from: {opacity: 0.7}, to: {opacity: 0.1}};
 
+interface SkyProps {
+  scene: Scene;
+  calm: boolean;
+}
+
 interface SkyThingProps {
   scene: Scene;
   spot: Spot;
@@ -61,8 +66,9 @@ function Spark({
   scene,
   spot: [left, top, size],
   turn,
-}: SkyThingProps): ReactElement {
-  const twinkle = useSway(TWINKLE, 2200 + 370 * turn);
+  calm,
+}: SkyThingProps & SkyProps): ReactElement {
+  const twinkle = useSway(TWINKLE, 2200 + 370 * turn, calm);
   return (
     <Animated.View
       style={[
@@ -80,15 +86,11 @@ function Spark({
   );
 }
 
-interface SkyProps {
-  scene: Scene;
-}
-
-export function Sky({scene}: SkyProps): ReactElement {
+export function Sky({scene, calm}: SkyProps): ReactElement {
   return (
     <>
       {SPARKS.map((spot, turn) => (
-        <Spark key={turn} scene={scene} spot={spot} turn={turn} />
+        <Spark key={turn} scene={scene} calm={calm} spot={spot} turn={turn} />
       ))}
       {DRIFTERS.map((spot, turn) => (
         <Drifter key={turn} scene={scene} spot={spot} turn={turn} />
