@@ -80,7 +80,8 @@ export function tableInStep(table: Table, game: PuzzleInPlay): Table {
     tiles.some(tile => tile.id === hint.id && isHeld(tile));
   return {
     tiles: game.help === 'turned' ? readyTurned(tiles, guide) : tiles,
-    guide,
+    // The same list spares the board a redraw.
+    guide: sameGuide ? table.guide : guide,
     selectedId: selectedTile({...table, tiles})?.id,
     hint: hintHolds ? hint : undefined,
     misses,

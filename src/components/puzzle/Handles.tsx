@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, TOUCH_SIZE} from '../../config/tokens';
@@ -6,12 +6,41 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {centroidOf} from '../../tangram/pieces';
 import {squareAround} from '../../tangram/polygon';
 import {selectedTile, type Table} from '../../tangram/table';
-import {isHeld} from '../../tangram/tiles';
+import {isHeld, type Tile} from '../../tangram/tiles';
 import type {Placement, Tangram} from '../../types/tangram';
 import {activationProps} from '../common/activation';
 import {frameOf, toScreen, type PuzzleLayout} from './layout';
 import {touchAreaOf} from './spots';
 import {describeSlot, describeTile} from './wording';
+
+interface TileHandleProps {
+  tile: Tile;
+  layout: PuzzleLayout;
+  selected: boolean;
+  onTile(id: string): void;
+}
+
+const TileHandle = memo(function Handle({
+  tile,
+  layout,
+  selected,
+  onTile,
+}: TileHandleProps): ReactElement {
+  const {t} = useTranslation();
+  const label = describeTile(t, tile);
+  const frame = frameOf(touchAreaOf(tile, layout));
+  return isHeld(tile) ? (
+    <View
+      {...activationProps(() => onTile(tile.id))}
+      role="button"
+      aria-label={selected ? t('puzzle.selected', {tile: label}) : label}
+      accessibilityHint={t(selected ? 'puzzle.turnsIt' : 'puzzle.selectsIt')}
+      style={[frame, styles.piece]}
+    />
+  ) : (
+    <View accessible role="img" aria-label={label} style={frame} />
+  );
+});
 
 interface HandlesProps {
   tangram: Tangram;
@@ -34,34 +63,17 @@ export function Handles({
 }: HandlesProps): ReactElement {
   const {t} = useTranslation();
   const selected = selectedTile(table);
+  const placed = table.tiles.filter(({status}) => status === 'placed');
   useAnnouncement(selected && describeTile(t, selected));
   return (
     <>
-      {table.tiles
-        .filter(({status}) => status === 'placed')
-        .map(tile => (
-          <View
-            key={tile.id}
-            accessible
-            role="img"
-            aria-label={describeTile(t, tile)}
-            style={frameOf(touchAreaOf(tile, layout))}
-          />
-        ))}
-      {table.tiles.filter(isHeld).map(tile => (
-        <View
-          key={tile.id}
-          {...activationProps(() => onTile(tile.id))}
-          role="button"
-          aria-label={
-            tile === selected
-              ? t('puzzle.selected', {tile: describeTile(t, tile)})
-              : describeTile(t, tile)
-          }
-          accessibilityHint={t(
-            tile === selected ? 'puzzle.turnsIt' : 'puzzle.selectsIt',
-          )}
-          style={[frameOf(touchAreaOf(tile, layout)), styles.piece]}
+      {[...placed, ...table.tiles.filter(isHeld)].map(tile => (
+        <TileHandle
+          key={`${tile.id} ${isHeld(tile)}`}
+          tile={tile}
+          layout={layout}
+          selected={tile === selected}
+          onTile={onTile}
         />
       ))}
       {table.guide.map(
