@@ -37,9 +37,11 @@ function Showcase({
   const {width, tablet, landscape} = useScreenSize();
   const [room, measure] = useMeasuredWidth(width * 0.4);
   const tall = tablet && !landscape && !shared;
+  // A tablet's card is half as wide as the screen, and the words need room.
+  const artPart = tablet && !tall ? 0.19 : 0.36;
   return (
     <Card style={[styles.prize, !tall && styles.row]}>
-      {renderArt(Math.min(width * (landscape ? 0.19 : 0.36), tall ? 320 : 220))}
+      {renderArt(Math.min(width * artPart, tall ? 320 : 220))}
       <View onLayout={measure} style={tall ? styles.beneath : styles.beside}>
         <Words variant="caption" soft>
           {label}
