@@ -31,6 +31,7 @@ export function Doorstep({parting, onTryAgain}: DoorstepProps): ReactElement {
     <>
       {!isFinal && (
         <Pill
+          big
           tone="sun"
           icon={RotateCcw}
           label={t('common.tryAgain')}

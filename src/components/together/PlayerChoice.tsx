@@ -51,15 +51,11 @@ export function PlayerChoice({
     setPicked(fits ? next : chosen);
   }
 
-  const newProfile = (
-    <Pill
-      tone={tooFew ? 'sky' : 'quiet'}
-      icon={UserPlus}
-      label={t('home.newProfile')}
-      onPress={() => screens.navigate('ProfileEditor')}
-      style={styles.newProfile}
-    />
-  );
+  const newProfile = {
+    icon: UserPlus,
+    label: t('home.newProfile'),
+    onPress: () => screens.navigate('ProfileEditor'),
+  };
   const pairHint = tooFew
     ? 'together.players.needTwo'
     : 'together.players.pickTwo';
@@ -76,20 +72,22 @@ export function PlayerChoice({
               message={t('together.players.tooMany')}
             />
           )}
-          <Pill
-            big
-            tone="sun"
-            {...action}
-            disabled={chosen.length < least}
-            onPress={() => onChosen(chosen)}
-          />
+          {tooFew ? (
+            <Pill big tone="sun" {...newProfile} />
+          ) : (
+            <Pill
+              big
+              tone="sun"
+              {...action}
+              disabled={chosen.length < least}
+              onPress={() => onChosen(chosen)}
+            />
+          )}
           {otherAction}
         </>
       }>
       {profiles.length === 0 ? (
-        <EmptyState pose="greet" title={t('together.players.needOne')}>
-          {newProfile}
-        </EmptyState>
+        <EmptyState pose="greet" title={t('together.players.needOne')} />
       ) : (
         <View style={[styles.choice, tablet && styles.centred]}>
           <Words variant={tablet ? 'heading' : 'body'} soft centered>
@@ -100,7 +98,7 @@ export function PlayerChoice({
             chosenIds={chosen}
             onPress={({id}) => toggle(id)}
           />
-          {newProfile}
+          {!tooFew && <Pill {...newProfile} style={styles.newProfile} />}
         </View>
       )}
     </Page>
