@@ -88,7 +88,7 @@ export function TogetherScreen(): ReactElement {
           <Pill
             tone="mint"
             icon={Wifi}
-            label={t('home.joinGame')}
+            label={t('together.nearby.join')}
             onPress={() => screens.navigate('Join')}
             style={styles.paired}
           />
