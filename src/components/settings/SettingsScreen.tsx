@@ -15,6 +15,9 @@ export function SettingsScreen(): ReactElement {
   const screens = useScreens();
   return (
     <Page title={t('settings.title')}>
+      <Words variant="caption" centered>
+        {t('settings.shared')}
+      </Words>
       <Columns
         short
         first={
@@ -31,9 +34,6 @@ export function SettingsScreen(): ReactElement {
               label={t('settings.about.open')}
               onPress={() => screens.navigate('About')}
             />
-            <Words variant="caption" soft centered>
-              {t('settings.shared')}
-            </Words>
           </>
         }
       />
