@@ -15,7 +15,7 @@ interface GreetingProps {
 
 export function Greeting({words}: GreetingProps): ReactElement {
   const {height, tablet} = useScreenSize();
-  const [small, large] = tablet ? [180, 260] : [116, 164];
+  const [small, large] = tablet ? [180, 260] : [88, 164];
   return (
     <View style={[styles.greeting, tablet && styles.stacked]}>
       <TangramCat pose="greet" size={height < TALL_SCREEN ? small : large} />

@@ -5,7 +5,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {SPACE} from '../../config/tokens';
-import {useAdultGate} from '../../hooks/useAdultGate';
+import {useAdultGate, useGateState} from '../../hooks/useAdultGate';
+import {useStored} from '../../hooks/useAppStore';
 import {useProfilesByName} from '../../hooks/useProfilesByName';
 import {useSafePadding} from '../../hooks/useSafePadding';
 import {useScene} from '../../hooks/useScene';
@@ -31,9 +32,17 @@ export function HomeScreen(): ReactElement {
   const profiles = useProfilesByName();
   const {tablet, landscape} = useScreenSize();
   const safePadding = useSafePadding();
+  const troubled = useStored(
+    ({trouble}) => trouble.failing || trouble.setAside > 0,
+  );
+  const resetting = useGateState(({pin}) => pin?.lapsesAt !== undefined);
   useScene();
 
   const beside = tablet && landscape && profiles.length > 0;
+  // A phone has room above the players for a notice or the cat, not both.
+  const roomForCat =
+    areFewPlayers(profiles.length, tablet) &&
+    (tablet || !(troubled || resetting));
   const greeting = <Greeting words={t('home.tagline')} />;
   const newProfile = {
     icon: Plus,
@@ -70,7 +79,7 @@ export function HomeScreen(): ReactElement {
             </EmptyState>
           ) : (
             <View style={[styles.players, profiles.length <= 2 && styles.pair]}>
-              {!beside && areFewPlayers(profiles.length, tablet) && greeting}
+              {!beside && roomForCat && greeting}
               <View style={styles.row}>
                 <Words variant="title" role="heading" style={styles.grow}>
                   {t('home.players')}
