@@ -9,6 +9,8 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   pose?: CatPose;
+  /** A smaller cat, where a card follows the words. */
+  compact?: boolean;
   /** What to do next. */
   children?: ReactNode;
 }
@@ -18,6 +20,7 @@ export function EmptyState({
   title,
   message,
   pose = 'think',
+  compact,
   children,
 }: EmptyStateProps): ReactElement {
   const {height} = useScreenSize();
@@ -26,7 +29,7 @@ export function EmptyState({
       <View style={styles.cat}>
         <TangramCat
           pose={pose}
-          size={Math.round(Math.min(260, height * 0.25))}
+          size={Math.round(Math.min(260, height * (compact ? 0.18 : 0.25)))}
         />
       </View>
       <Words variant="title" role="heading" centered>

@@ -46,6 +46,7 @@ export function AttemptDoneScreen({
         </>
       }>
       <EmptyState
+        compact
         pose="cheer"
         title={t('adults.activity.wellDone', {name: profile.name})}>
         <Card paper>
