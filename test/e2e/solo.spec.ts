@@ -21,7 +21,7 @@ import {
   readBoard,
   trayPieces,
 } from './support/puzzle';
-import {middleOf} from './support/touch';
+import {middleOf, touch} from './support/touch';
 
 async function startAsSam(page, choices = {}) {
   await launch(page);
@@ -170,6 +170,59 @@ test('a double tap is one answer', async ({page}) => {
   await expect(score(page)).toHaveText('11');
   await readQuestion(page);
   await expect(score(page)).toHaveText('11');
+});
+
+test('a finger left on the pad types nothing into a multiple-choice question', async ({
+  page,
+}) => {
+  await startAsSam(page);
+  for (;;) {
+    const question = await readQuestion(page);
+    if (question.options.length > 0) {
+      await answerRightly(page);
+      continue;
+    }
+    const check = await middleOf(
+      await prepareAnswer(page, question, question.blank),
+    );
+    const resting = await touch(page, await middleOf(button(page, '5')));
+    const before = await score(page).textContent();
+    await (await touch(page, check)).lift();
+    await expect(score(page)).not.toHaveText(before);
+    const next = await readQuestion(page);
+    await resting.lift();
+    if (next.options.length > 0) {
+      await expect(openQuestion(page)).toContainText('?');
+      break;
+    }
+    await button(page, 'Erase').tap();
+    await expect(openQuestion(page)).toContainText('?');
+  }
+});
+
+test('the scenery keeps moving behind a game, but less of it', async ({
+  page,
+}) => {
+  const moving = () =>
+    page.evaluate(
+      () =>
+        document
+          .getAnimations()
+          .filter(
+            each =>
+              each instanceof CSSAnimation && each.playState === 'running',
+          ).length,
+    );
+  await page.emulateMedia({reducedMotion: 'no-preference'});
+  await launch(page, {sample: 'family'});
+  await button(page, 'Play solo').waitFor();
+  const atHome = await moving();
+  await startSolo(page, {player: 'Sam'});
+  await expect.poll(moving).toBeLessThan(atHome / 2);
+  // More than the cat alone.
+  expect(await moving()).toBeGreaterThan(1);
+  await button(page, 'Leave game').tap();
+  await expect.poll(moving).toBe(atHome);
 });
 
 test('time in the background is not answer time', async ({page}) => {
