@@ -18,13 +18,21 @@ export function QuestionsOver({layout}: QuestionsOverProps): ReactElement {
   const message = t('game.questionsOver');
   useAnnouncement(message);
   const height = layout.cardHeight + layout.gap + layout.answersHeight;
+  const isTall = height > layout.deskWidth * 0.8;
   return (
-    <Card style={[styles.card, {height}]}>
+    <Card style={[styles.card, !isTall && styles.row, {height}]}>
       <TangramCat
         pose="cheer"
-        size={Math.min(height - SPACE.xxl, layout.deskWidth * 0.32)}
+        size={
+          isTall
+            ? height / 2
+            : Math.min(height - SPACE.xxl, layout.deskWidth * 0.32)
+        }
       />
-      <Words variant="heading" style={styles.message}>
+      <Words
+        variant={isTall ? 'title' : 'heading'}
+        centered={isTall}
+        style={styles.message}>
         {message}
       </Words>
     </Card>
@@ -32,6 +40,7 @@ export function QuestionsOver({layout}: QuestionsOverProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
+  card: {alignItems: 'center', justifyContent: 'center'},
+  row: {flexDirection: 'row'},
   message: {flexShrink: 1},
 });
