@@ -72,9 +72,10 @@ export function Springy({
             scheduleOnRN(press);
           }
         },
-        onFinalize: () => {
+        onFinalize: ({canceled}) => {
           'worklet';
-          scale.value = withSpring(1, PRESS_SPRING);
+          // A touch that became a scroll pressed nothing, so nothing bounces.
+          scale.value = canceled ? 1 : withSpring(1, PRESS_SPRING);
         },
       }),
       [disabled, press, scale],
