@@ -7,7 +7,7 @@ export const DEFAULT_SCENE: SceneId = 'twilight';
 
 export interface Staging {
   scene: SceneId;
-  /** Behind a game, the sky drifts but neither twinkles nor glows. */
+  /** Behind a game or a long list, the sky drifts but neither twinkles nor glows. */
   calm: boolean;
 }
 

@@ -54,7 +54,7 @@ export function Page({
   const {t} = useTranslation();
   const screens = useScreens();
   const safePadding = useSafePadding();
-  useScene(scene);
+  useScene(scene, {calm: fixed});
   const column = [styles.column, narrow && styles.narrow];
   return (
     <View style={[styles.fill, safePadding]}>
