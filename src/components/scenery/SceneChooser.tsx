@@ -19,6 +19,7 @@ const GAP = 6;
 /** A chip's padding and border, on both sides. */
 const CHIP_FRAME = 8;
 const NARROWEST_ROW = 280;
+const TALLEST_PICTURE = 84;
 
 interface SceneChooserProps {
   scene: SceneId;
@@ -33,6 +34,7 @@ export const SceneChooser = memo(function Chooser({
   const {Gradient} = useServices();
   const [row, measure] = useMeasuredWidth(NARROWEST_ROW);
   const width = Math.floor((row + GAP) / PER_ROW) - GAP - CHIP_FRAME;
+  const height = Math.min(1.5 * width, TALLEST_PICTURE);
   const title = t('profile.scene.title', {scene: t(`profile.scene.${chosen}`)});
   return (
     <Card paper icon={MountainSnow} title={title}>
@@ -48,7 +50,7 @@ export const SceneChooser = memo(function Chooser({
             chosen={scene === chosen}
             onPress={() => onChange({scene})}
             style={styles.chip}>
-            <View style={[styles.picture, {width}]}>
+            <View style={[styles.picture, {width, height}]}>
               <Gradient
                 colors={SCENES[scene].sky}
                 style={StyleSheet.absoluteFill}
@@ -91,5 +93,5 @@ const styles = StyleSheet.create({
   },
   chip: {paddingHorizontal: 2, paddingVertical: 2},
   emblem: {position: 'absolute'},
-  picture: {aspectRatio: 0.68, borderRadius: 12, overflow: 'hidden'},
+  picture: {borderRadius: 12, overflow: 'hidden'},
 });
