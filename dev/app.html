@@ -24,10 +24,6 @@
         /* As on a phone. A caret left by a tap would slow every later frame. */
         user-select: none;
       }
-      /* As on a phone, a piece moves without being painted again. */
-      [data-testid^='tile-'] {
-        will-change: transform;
-      }
       :focus-visible {
         outline: 3px solid #fff;
         box-shadow: 0 0 0 6px #241b4d;
