@@ -3,25 +3,23 @@ import {StyleSheet} from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
-  useDerivedValue,
   useSharedValue,
   withDelay,
   withTiming,
-  type SharedValue,
+  type DerivedValue,
 } from 'react-native-reanimated';
 import {CAPTION_MS} from '../../config/puzzle';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {Size} from '../../hooks/useMeasuredSize';
 import type {Advice} from './advice';
 import {Bubble} from './Bubble';
-import type {Grip} from './useTileTouches';
 
 interface CaptionProps {
   advice?: Advice;
   /** The same words show again whenever this changes. */
   occasion: number;
   box: Size;
-  grip: SharedValue<Grip | null>;
+  carrying: DerivedValue<boolean>;
 }
 
 /** A line of help over the board. It soon fades, and makes way for a carried piece. */
@@ -29,7 +27,7 @@ export function Caption({
   advice,
   occasion,
   box,
-  grip,
+  carrying,
 }: CaptionProps): ReactElement {
   const text = advice?.text;
   useAnnouncement(text);
@@ -41,7 +39,6 @@ export function Caption({
       opacity.value = withDelay(CAPTION_MS, withTiming(0), ReduceMotion.Never);
     }
   }, [text, occasion, box, opacity]);
-  const carrying = useDerivedValue(() => grip.value !== null);
   const fade = useAnimatedStyle(() => ({
     opacity: carrying.value ? 0 : opacity.value,
   }));

@@ -3,9 +3,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
-  useDerivedValue,
   withTiming,
-  type SharedValue,
+  type DerivedValue,
 } from 'react-native-reanimated';
 import {COLORS, PIECE_COLORS, RADIUS} from '../../config/tokens';
 import {centroidOf, type Point} from '../../tangram/pieces';
@@ -15,12 +14,11 @@ import type {Tile} from '../../tangram/tiles';
 import {frameOf, toScreen, type PuzzleLayout} from './layout';
 import {Pulse} from './Pulse';
 import {touchAreaOf} from './spots';
-import type {Grip} from './useTileTouches';
 
 interface MarksProps {
   table: Table;
   layout: PuzzleLayout;
-  grip: SharedValue<Grip | null>;
+  carrying: DerivedValue<boolean>;
 }
 
 const BADGE_SIZE = 20;
@@ -32,11 +30,10 @@ function badgePoint({centre, cell}: Tile, layout: PuzzleLayout): Point {
 }
 
 /** What is drawn over the pieces: a hint's ring and bullseye, and the sign that a tap turns. */
-export function Marks({table, layout, grip}: MarksProps): ReactElement {
+export function Marks({table, layout, carrying}: MarksProps): ReactElement {
   const {hint, tiles, correction} = table;
   const hinted = tiles.find(({id}) => id === hint?.id);
   const selected = selectedTile(table);
-  const carrying = useDerivedValue(() => grip.value !== null);
   // They fade back in, which gives them time to move to where the piece landed.
   const atRest = useAnimatedStyle(() => ({
     opacity: carrying.value ? 0 : withTiming(1),

@@ -2,6 +2,7 @@ import {memo, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {useDerivedValue} from 'react-native-reanimated';
 import {PIECE_COUNT} from '../../config/limits';
 import {useComfort} from '../../hooks/useComfort';
 import type {Size} from '../../hooks/useMeasuredSize';
@@ -62,6 +63,7 @@ export const Tabletop = memo(function LaidOut({
   const moves = usePuzzleMoves(live, {layout, drawn, onGive});
   const targets = useMemo(() => touchTargetsOf(tiles, layout), [tiles, layout]);
   const {gesture, grip} = useTileTouches(targets, moves.onTouch, onTouching);
+  const carrying = useDerivedValue(() => grip.value !== null);
 
   const held = tiles.filter(isHeld);
   const untouched = held.length > 0 && tiles.every(({drops}) => drops === 0);
@@ -80,7 +82,7 @@ export const Tabletop = memo(function LaidOut({
           <Tray table={table} layout={layout} placedCount={placedCount} />
           <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
             <TileLayer table={table} layout={layout} grip={grip} />
-            <Marks table={table} layout={layout} grip={grip} />
+            <Marks table={table} layout={layout} carrying={carrying} />
             {demoSlot && (
               <DragDemo
                 key={held.length < PIECE_COUNT ? 'first piece' : 'full tray'}
@@ -111,7 +113,7 @@ export const Tabletop = memo(function LaidOut({
         advice={adviceFor(t, table, layout)}
         occasion={table.misses}
         box={box}
-        grip={grip}
+        carrying={carrying}
       />
     </>
   );
