@@ -4,11 +4,11 @@ import type {
 } from 'react-native-reanimated';
 import {useComfort} from './useComfort';
 
-/** A style that goes to and fro for ever, off the JavaScript thread. */
+/** A style that goes to and fro, off the JavaScript thread. */
 export function useSway(
   keyframes: CSSAnimationKeyframes,
   ms: number,
-  resting = false,
+  {resting, times}: {resting?: boolean; times?: number} = {},
 ): CSSAnimationProperties | undefined {
   return useComfort().reducedMotion
     ? undefined
@@ -16,7 +16,7 @@ export function useSway(
         animationName: keyframes,
         animationDuration: ms,
         animationDirection: 'alternate',
-        animationIterationCount: 'infinite',
+        animationIterationCount: times ? 2 * times : 'infinite',
         animationPlayState: resting ? 'paused' : 'running',
         animationTimingFunction: 'ease-in-out',
       };

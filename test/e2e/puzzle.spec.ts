@@ -1,3 +1,4 @@
+import {DEMO_MS} from '../../src/config/puzzle';
 import AxeBuilder from '@axe-core/playwright';
 import {CATEGORY_IDS, TANGRAMS_BY_CATEGORY} from '../../src/config/catalogue';
 import {
@@ -303,6 +304,16 @@ test.describe('with full motion', () => {
     await placePiece(page);
     await earnPieces(page, 1);
     await expect(demo).toHaveCount(0);
+  });
+
+  test('picking up a piece ends the shown drag', async ({page}) => {
+    await startPuzzle(page, {pieces: 1});
+    const demo = page.getByTestId('drag-demo');
+    const piece = await middleOf(trayPieces(page));
+    await expect(demo).not.toHaveCSS('opacity', '0');
+    const finger = await touch(page, piece);
+    await finger.moveTo({x: piece.x + 40, y: piece.y - 80});
+    await expect(demo).toHaveCSS('opacity', '0', {timeout: DEMO_MS / 3});
   });
 
   test('a mirrored piece in the right place wiggles toward Flip, and snaps once corrected', async ({

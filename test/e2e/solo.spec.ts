@@ -200,6 +200,32 @@ test('a finger left on the pad types nothing into a multiple-choice question', a
   }
 });
 
+for (const moment of ['before', 'after']) {
+  test(`a finger that lands on an option ${moment} the answer does not answer the next question`, async ({
+    page,
+  }) => {
+    await page.clock.install();
+    await startAsSam(page, {mcOnly: true});
+    const question = await readQuestion(page);
+    const right = await middleOf(button(page, String(question.blank)));
+    const wrong = await middleOf(button(page, String(wrongValue(question))));
+    await page.clock.pauseAt(Date.now() + 60_000);
+    let resting = moment === 'before' && (await touch(page, wrong));
+    await (await touch(page, right)).lift();
+    await page.clock.runFor(100);
+    await expect(score(page)).toHaveText('11');
+    await page.clock.runFor(100);
+    resting ||= await touch(page, wrong);
+    await page.clock.resume();
+    await readQuestion(page);
+    await resting.lift();
+    await page.clock.runFor(100);
+    await expect(score(page)).toHaveText('11');
+    await answerRightly(page);
+    await expect(score(page)).toHaveText('22');
+  });
+}
+
 test('the scenery keeps moving behind a game, but less of it', async ({
   page,
 }) => {
@@ -217,10 +243,10 @@ test('the scenery keeps moving behind a game, but less of it', async ({
   await launch(page, {sample: 'family'});
   await button(page, 'Play solo').waitFor();
   const atHome = await moving();
+  expect(atHome).toBeGreaterThan(10);
   await startSolo(page, {player: 'Sam'});
-  await expect.poll(moving).toBeLessThan(atHome / 2);
-  // More than the cat alone.
-  expect(await moving()).toBeGreaterThan(1);
+  // That one is the sky, since a small phone has no room for the cat.
+  await expect.poll(moving).toBe(1);
   await button(page, 'Leave game').tap();
   await expect.poll(moving).toBe(atHome);
 });

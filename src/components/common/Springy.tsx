@@ -24,6 +24,8 @@ export interface SpringyProps extends ViewProps {
   label: string;
   onPress(): void;
   disabled?: boolean;
+  /** Ignores touches, even one under way, but keeps its look and the focus. */
+  untouchable?: boolean;
   /** For a press that makes a sound of its own. */
   silent?: boolean;
   /** Set inside a list that scrolls sideways. */
@@ -38,6 +40,7 @@ export function Springy({
   label,
   onPress,
   disabled = false,
+  untouchable = false,
   silent,
   sideways,
   role = 'button',
@@ -55,10 +58,11 @@ export function Springy({
       cues.sound('tap');
     }
   });
+  const enabled = !disabled && !untouchable;
   const tap = useTapGesture(
     useMemo(
       () => ({
-        enabled: !disabled,
+        enabled,
         maxDuration: SLOW_PRESS_MS,
         maxDistance: PRESS_SLOP,
         onBegin: () => {
@@ -78,10 +82,13 @@ export function Springy({
           scale.value = canceled ? 1 : withSpring(1, PRESS_SPRING);
         },
       }),
-      [disabled, press, scale],
+      [enabled, press, scale],
     ),
   );
-  const squash = useAnimatedStyle(() => ({transform: [{scale: scale.value}]}));
+  // Even a transform that changes nothing adds to the work of every frame.
+  const squash = useAnimatedStyle(() => ({
+    transform: scale.value === 1 ? [] : [{scale: scale.value}],
+  }));
   return (
     <GestureDetector
       gesture={tap}

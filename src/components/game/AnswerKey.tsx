@@ -1,11 +1,11 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {RADIUS} from '../../config/tokens';
-import {Springy} from '../common/Springy';
+import {Springy, type SpringyProps} from '../common/Springy';
 import {useTone, type Icon, type Tone} from '../common/tones';
 import {Words} from '../common/Words';
 
-interface AnswerKeyProps {
+interface AnswerKeyProps extends Pick<SpringyProps, 'silent' | 'untouchable'> {
   /** Shown unless there is an icon, and handed to `onPress`. */
   value: string;
   label?: string;
@@ -13,7 +13,6 @@ interface AnswerKeyProps {
   tone: Tone;
   /** Already as large as the key allows, so it ignores the system's text size. */
   fontSize: number;
-  silent?: boolean;
   onPress(value: string): void;
 }
 
@@ -23,14 +22,14 @@ export const AnswerKey = memo(function Key({
   icon: Glyph,
   tone,
   fontSize,
-  silent,
   onPress,
+  ...manner
 }: AnswerKeyProps): ReactElement {
   const {face, ink} = useTone(tone);
   return (
     <Springy
+      {...manner}
       label={label}
-      silent={silent}
       onPress={() => onPress(value)}
       style={[styles.key, face]}>
       {Glyph ? (

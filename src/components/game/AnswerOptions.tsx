@@ -34,7 +34,8 @@ export function AnswerOptions({
       renderKey={(value, fontSize) => (
         <AnswerKey
           silent
-          key={value}
+          // Or a finger that rests on a key would answer the next question.
+          untouchable={won !== undefined}
           value={value}
           tone={Number(value) === won ? 'mint' : 'sky'}
           fontSize={fontSize}

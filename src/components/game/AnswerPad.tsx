@@ -55,7 +55,6 @@ const PadKeys = memo(function Keys({
       layout={layout}
       renderKey={(key, fontSize) => (
         <AnswerKey
-          key={key}
           value={key}
           fontSize={fontSize}
           onPress={onKey}

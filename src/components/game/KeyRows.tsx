@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TOUCH_SIZE} from '../../config/tokens';
@@ -16,7 +16,7 @@ interface KeyRowsProps {
 /** The widest digit of the app's font, as a share of the font size. */
 const DIGIT_WIDTH = 0.62;
 
-/** Equal keys that fill the answer box. */
+/** Equal keys that fill the answer box. New values take over the keys that are there. */
 export function KeyRows({
   kind,
   rows,
@@ -46,7 +46,9 @@ export function KeyRows({
       style={{height: answersHeight, gap}}>
       {rows.map((row, index) => (
         <View key={index} style={[styles.row, {gap}]}>
-          {row.map(value => renderKey(value, fontSize))}
+          {row.map((value, place) => (
+            <Fragment key={place}>{renderKey(value, fontSize)}</Fragment>
+          ))}
         </View>
       ))}
     </View>

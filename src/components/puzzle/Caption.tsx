@@ -1,10 +1,8 @@
 import {useEffect, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
-  withDelay,
   withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
@@ -35,8 +33,11 @@ export function Caption({
   useEffect(() => {
     opacity.value = 1;
     if (text) {
-      // Reduced motion would otherwise skip the wait, and with it the words.
-      opacity.value = withDelay(CAPTION_MS, withTiming(0), ReduceMotion.Never);
+      // Not `withDelay`, which works in every frame of its wait.
+      const timer = setTimeout(() => {
+        opacity.value = withTiming(0);
+      }, CAPTION_MS);
+      return () => clearTimeout(timer);
     }
   }, [text, occasion, box, opacity]);
   const fade = useAnimatedStyle(() => ({

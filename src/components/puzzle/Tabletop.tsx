@@ -89,7 +89,7 @@ export const Tabletop = memo(function LaidOut({
                 tile={held[0]}
                 slot={demoSlot}
                 layout={layout}
-                grip={grip}
+                carrying={carrying}
               />
             )}
           </View>

@@ -24,7 +24,7 @@ export const Backdrop = memo(function Scenery({
   const {Gradient} = useServices();
   const {highContrast} = useComfort();
   const {width, height} = useScreenSize();
-  const glow = useSway(GLOW, 12_000, calm);
+  const glow = useSway(GLOW, 12_000, {resting: calm});
   const scene = SCENES[id];
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>

@@ -28,9 +28,13 @@ const SPARKS: Spot[] = [
   [22, 66, 4],
 ];
 
-const DRIFT = {
-  from: {transform: [{translateX: -14}, {translateY: 5}]},
-  to: {transform: [{translateX: 14}, {translateY: -5}]},
+const WIND = {
+  from: {transform: [{translateX: -14}]},
+  to: {transform: [{translateX: 14}]},
+};
+const BOB = {
+  from: {transform: [{translateY: 0}]},
+  to: {transform: [{translateY: -8}]},
 };
 const TWINKLE = {from: {opacity: 0.7}, to: {opacity: 0.1}};
 
@@ -49,12 +53,13 @@ function Drifter({
   scene,
   spot: [left, top, size],
   turn,
-}: SkyThingProps): ReactElement {
+  calm,
+}: SkyThingProps & SkyProps): ReactElement {
   const width = size * (useScreenSize().tablet ? 1.5 : 1);
-  const drift = useSway(DRIFT, 7000 + 1300 * turn);
+  const bob = useSway(BOB, 3500 + 650 * turn);
   return (
     <Animated.View
-      style={[styles.thing, {left: `${left}%`, top: `${top}%`}, drift]}>
+      style={[styles.thing, {left: `${left}%`, top: `${top}%`}, !calm && bob]}>
       <Svg width={width} height={width * 0.75} viewBox="-4 -5 8 6">
         <MotifArt layer={scene.drifting} turn={turn} glint={scene.glint} />
       </Svg>
@@ -66,9 +71,8 @@ function Spark({
   scene,
   spot: [left, top, size],
   turn,
-  calm,
-}: SkyThingProps & SkyProps): ReactElement {
-  const twinkle = useSway(TWINKLE, 2200 + 370 * turn, calm);
+}: SkyThingProps): ReactElement {
+  const twinkle = useSway(TWINKLE, 2200 + 370 * turn);
   return (
     <Animated.View
       style={[
@@ -86,15 +90,26 @@ function Spark({
   );
 }
 
+/** A calm sky is one moving view, which leaves the frame to the game. */
 export function Sky({scene, calm}: SkyProps): ReactElement {
+  const wind = useSway(WIND, 9000);
   return (
     <>
-      {SPARKS.map((spot, turn) => (
-        <Spark key={turn} scene={scene} calm={calm} spot={spot} turn={turn} />
-      ))}
-      {DRIFTERS.map((spot, turn) => (
-        <Drifter key={turn} scene={scene} spot={spot} turn={turn} />
-      ))}
+      {!calm &&
+        SPARKS.map((spot, turn) => (
+          <Spark key={turn} scene={scene} spot={spot} turn={turn} />
+        ))}
+      <Animated.View style={[StyleSheet.absoluteFill, wind]}>
+        {DRIFTERS.map((spot, turn) => (
+          <Drifter
+            key={turn}
+            scene={scene}
+            calm={calm}
+            spot={spot}
+            turn={turn}
+          />
+        ))}
+      </Animated.View>
     </>
   );
 }
