@@ -1,4 +1,3 @@
-import {findTangram} from '../config/catalogue';
 import {
   POINTS_PER_ANSWER,
   POINTS_PER_CORRECT,
@@ -9,6 +8,7 @@ import {NO_ANSWERS, withAnswer} from '../progress/tally';
 import type {Activity} from '../services/classroom';
 import {rowChange, type AppStore, type RowChange} from '../storage';
 import {queueing} from '../storage/activityRows';
+import {bringForward, waitingGames} from '../storage/waitingGames';
 import type {QuestionLog} from '../types/question';
 import {attemptRow, type Attempt, type AttemptKey} from './rows';
 
@@ -85,7 +85,7 @@ async function scoreLastPuzzle(
 }
 
 export type AttemptGame =
-  | {resumeFor: string}
+  | {resumeFor: string; gameId: string}
   | {profileIds: string[]; tangramId: string; activityId: string};
 
 /**
@@ -98,14 +98,16 @@ export async function prepareGame(
 ): Promise<AttemptGame> {
   const {activityId, profileId} = key;
   await scoreLastPuzzle(store, key);
-  const player = await store.openPlayer(profileId);
-  const left = player?.unfinished;
-  if (left?.game.mode === 'solo' && findTangram(left.game.tangramId)) {
+  const waiting = await waitingGames(store, profileId);
+  const left = waiting.find(({game}) => game.mode === 'solo');
+  if (left) {
+    await bringForward(store, profileId, left.game.id);
     if (left.game.activityId !== activityId) {
       store.saveGame({...left, game: {...left.game, activityId}});
     }
-    return {resumeFor: profileId};
+    return {resumeFor: profileId, gameId: left.game.id};
   }
+  const player = await store.openPlayer(profileId);
   const solved = player?.summary.learning.solvedFigures ?? [];
   const tangramId = figureAfter(solved.at(-1) ?? '', [solved]).id;
   return {profileIds: [profileId], tangramId, activityId};

@@ -2,18 +2,22 @@ import {useCallback} from 'react';
 import {localMatch, type Match} from '../game';
 import type {AppStore} from '../storage';
 import {newLocalGame, savedLocalGame} from '../storage/localGames';
+import {bringForward} from '../storage/waitingGames';
 import {newId} from '../utils/ids';
 import {useStoreRead, type Loaded} from './useStoreRead';
 
 /** One profile plays solo, two in split screen. */
 export type LocalGameRequest =
   | {profileIds: string[]; tangramId: string; activityId?: string}
-  | {resumeFor: string};
+  | {resumeFor: string; gameId: string};
 
 async function openMatch(
   store: AppStore,
   request: LocalGameRequest,
 ): Promise<Match | undefined> {
+  if ('resumeFor' in request) {
+    await bringForward(store, request.resumeFor, request.gameId);
+  }
   const state =
     'resumeFor' in request
       ? await savedLocalGame(store, request.resumeFor)

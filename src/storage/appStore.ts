@@ -32,7 +32,7 @@ import {
   type PlayedGame,
 } from './history';
 import {mergeAndQueue} from './merge';
-import {loadPlayer, putStep, stamped, withStep} from './play';
+import {loadPlayer, putStep, readWaitingSolo, stamped, withStep} from './play';
 import {isPlayer} from './roster';
 import {ROWS} from './rows';
 import {
@@ -196,6 +196,11 @@ export class AppStore {
     gameId: string,
   ): Promise<PlayedGame | undefined> {
     return (await this.db.read(tx => readGames(tx, profileId, [gameId])))[0];
+  }
+
+  /** The unfinished solo puzzle, even while a shared game is the latest. */
+  readWaitingSolo(profileId: string): Promise<GameRecord | undefined> {
+    return this.db.read(tx => readWaitingSolo(tx, profileId));
   }
 
   readRow<T>(row: DeviceRow<T>): Promise<T | undefined> {

@@ -90,6 +90,14 @@ async function readWaitingGame(
   return record && refitted(record);
 }
 
+export async function readWaitingSolo(
+  tx: Transaction,
+  id: string,
+): Promise<GameRecord | undefined> {
+  const {soloId} = await readDerived(tx, ROWS.card(id));
+  return readWaitingGame(tx, id, soloId);
+}
+
 export async function loadPlayer(tx: Transaction, id: string): Promise<void> {
   if (await isPlayer(tx, id)) {
     await tx.load([ROWS.card(id), ROWS.learning(id), ROWS.contents(id)]);

@@ -103,3 +103,59 @@ describe('a game with friends', () => {
     expect(screen.getByText('Players: 2 of 6')).toBeOnTheScreen();
   });
 });
+
+const SOLO_RABBIT = {names: ['Sam'], figure: 'rabbit', placed: 3};
+
+describe('a solo puzzle that waits beneath a shared game', () => {
+  beforeEach(async () => {
+    await launch({
+      names: ['Sam', 'Mia'],
+      prepare: played(SOLO_RABBIT, SHARED_FOX),
+    });
+    await tap('Play solo', 'Sam', 'New puzzle');
+  });
+
+  it('is offered next, with its pieces', async () => {
+    await tap('Keep going');
+    expect(boards('Rabbit', 3)).toHaveLength(1);
+  });
+
+  it('still waits, as does the shared game, if no new one is begun', async () => {
+    await tap('New puzzle', 'Back', 'Sam');
+    expect(screen.getByText('2 of 7 pieces placed')).toBeOnTheScreen();
+    await tap('New puzzle');
+    expect(screen.getByText('3 of 7 pieces placed')).toBeOnTheScreen();
+  });
+});
+
+describe('a class activity', () => {
+  async function openAsSam(...games) {
+    const {openLink} = await launch({
+      names: ['Sam', 'Mia'],
+      prepare: played(...games),
+    });
+    await openLink('piecewise://activity/act-7');
+    await tap('Sam');
+  }
+
+  it('goes on in a solo puzzle without asking', async () => {
+    await openAsSam(SOLO_RABBIT);
+    expect(boards('Rabbit', 3)).toHaveLength(1);
+  });
+
+  it('first offers the shared game that it would end', async () => {
+    await openAsSam(SHARED_FOX);
+    await tap('Keep going');
+    expect(boards('Fox', 2)).toHaveLength(2);
+  });
+
+  it.each([
+    ['a new puzzle', [SHARED_FOX], '.+', 0],
+    ['the solo puzzle beneath', [SOLO_RABBIT, SHARED_FOX], 'Rabbit', 3],
+  ])('then starts in %s', async (_, games, figure, placed) => {
+    await openAsSam(...games);
+    await tap('Start the activity');
+    expect(boards(figure, placed)).toHaveLength(1);
+    expect(screen.getByText(/^0 of \d+/)).toBeOnTheScreen();
+  });
+});

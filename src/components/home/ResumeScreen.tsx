@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {findTangram} from '../../config/catalogue';
 import {useProfile} from '../../hooks/useAppStore';
-import {usePlayer} from '../../hooks/usePlayer';
 import {useScreenSize} from '../../hooks/useScreenSize';
 import {Card} from '../common/Card';
 import {Pill} from '../common/Pill';
@@ -14,35 +13,49 @@ import {Words} from '../common/Words';
 import {useScreens, type ScreenProps} from '../layout/navigation';
 import {Page} from '../layout/Page';
 import {FigureArt} from '../puzzle/FigureArt';
-import {isOnNetwork} from './useStartGame';
+import type {GameStart} from './useStartGame';
 
 /** The height that the rest of the page takes, at the largest text size. */
 const WORDS_AND_BUTTONS = 490;
 
+const START_LABELS = {
+  Picker: 'newPuzzle',
+  Game: 'newPuzzle',
+  Host: 'newGame',
+  Guest: 'newGame',
+  ActivityGame: 'startActivity',
+} as const satisfies Record<GameStart['name'], string>;
+
 export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
-  const {askedIds, start} = route.params;
-  const [profileId, ...others] = askedIds;
+  const {offered, start} = route.params;
+  const [{game, participant, placed}, ...others] = offered;
+  const {profileId} = participant;
   const {t} = useTranslation();
   const screens = useScreens();
   const {height} = useScreenSize();
   const profile = useProfile(profileId);
-  const player = usePlayer(profileId);
-  const record =
-    player.status === 'ready' ? player.value?.unfinished : undefined;
-  const tangram = record && findTangram(record.game.tangramId);
-  const activityId = record?.game.activityId;
-  const resume = (): void =>
-    activityId
-      ? screens.replace('ActivityGame', {activityId, profileId})
-      : screens.replace('Game', {resumeFor: profileId});
-  const startNew = (): void => {
-    if (others.length > 0) {
-      screens.replace('Resume', {askedIds: others, start});
-    } else if (screens.isFocused()) {
-      screens.dispatch(StackActions.replace(start.name, start.params));
-    }
+  const tangram = findTangram(game.tangramId);
+  const resume = {
+    icon: Play,
+    label: t('home.resume.keepGoing'),
+    onPress: () =>
+      game.activityId
+        ? screens.replace('ActivityGame', {
+            activityId: game.activityId,
+            profileId,
+          })
+        : screens.replace('Game', {resumeFor: profileId, gameId: game.id}),
   };
-  const newOne = isOnNetwork(start) ? 'newGame' : 'newPuzzle';
+  const startNew = {
+    icon: Shapes,
+    label: t(`home.resume.${START_LABELS[start.name]}`),
+    onPress: () =>
+      others.length > 0
+        ? screens.replace('Resume', {offered: others, start})
+        : screens.dispatch(StackActions.replace(start.name, start.params)),
+  };
+  const isAssigned = start.name === 'ActivityGame';
+  const [main, other] = isAssigned ? [startNew, resume] : [resume, startNew];
   return (
     <Page
       narrow
@@ -50,20 +63,8 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
       scene={profile?.scene}
       footer={
         <>
-          {tangram && (
-            <Pill
-              big
-              tone="sun"
-              icon={Play}
-              label={t('home.resume.keepGoing')}
-              onPress={resume}
-            />
-          )}
-          <Pill
-            icon={Shapes}
-            label={t(`home.resume.${newOne}`)}
-            onPress={startNew}
-          />
+          <Pill big tone="sun" {...main} />
+          <Pill {...other} />
         </>
       }>
       {tangram && profile && (
@@ -74,17 +75,17 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
           <FigureArt
             placements={tangram.targets}
             look="silhouette"
-            filled={record.placed}
+            filled={placed}
             size={Math.max(
               96,
               Math.min(height * 0.34, height - WORDS_AND_BUTTONS),
             )}
           />
           <Words variant="strong" centered>
-            {t('home.resume.placed', {placed: record.placed.length})}
+            {t('home.resume.placed', {placed: placed.length})}
           </Words>
           <Words variant="caption" soft centered>
-            {t('home.resume.ifNew')}
+            {t(isAssigned ? 'home.resume.ifActivity' : 'home.resume.ifNew')}
           </Words>
         </Card>
       )}

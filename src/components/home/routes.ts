@@ -1,3 +1,4 @@
+import type {GameRecord} from '../../types/game';
 import type {ScreensFor} from '../layout/screenTypes';
 import {HomeScreen} from './HomeScreen';
 import {ResumeScreen} from './ResumeScreen';
@@ -7,8 +8,8 @@ import {WhoPlaysScreen} from './WhoPlaysScreen';
 export type HomeRoutes = {
   Home: undefined;
   WhoPlays: undefined;
-  /** Offers each one's unfinished game in turn, before the new game starts. */
-  Resume: {askedIds: string[]; start: GameStart};
+  /** Offers each unfinished game in turn, before the new game starts. */
+  Resume: {offered: GameRecord[]; start: GameStart};
 };
 
 export const homeScreens: ScreensFor<HomeRoutes> = {

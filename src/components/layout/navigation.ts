@@ -32,6 +32,7 @@ const MOVES = [
   'goBack',
   'popTo',
   'popToTop',
+  'dispatch',
 ] as const;
 
 type Stack = NativeStackNavigationProp<Routes>;

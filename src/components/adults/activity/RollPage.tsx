@@ -1,3 +1,4 @@
+import {StackActions} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import {useCallback, type ReactElement} from 'react';
@@ -14,6 +15,7 @@ import {Card} from '../../common/Card';
 import {CatCard} from '../../common/CatCard';
 import {EmptyState} from '../../common/EmptyState';
 import {Pill} from '../../common/Pill';
+import {useStartGame} from '../../home/useStartGame';
 import {useScreens} from '../../layout/navigation';
 import {Page} from '../../layout/Page';
 import {areFewPlayers} from '../../profile/fitPlayers';
@@ -33,6 +35,7 @@ interface RollPageProps {
 export function RollPage({activity}: RollPageProps): ReactElement {
   const {t} = useTranslation();
   const screens = useScreens();
+  const startGame = useStartGame(StackActions.replace);
   const store = useAppStore();
   const profiles = useProfilesByName();
   const read = useAttempts(activity.id);
@@ -52,11 +55,11 @@ export function RollPage({activity}: RollPageProps): ReactElement {
     [attempts, t],
   );
   const start = ({id}: Profile): void => {
-    if (screens.isFocused()) {
-      screens.replace(
-        isComplete(attempts?.get(id)) ? 'AttemptDone' : 'ActivityGame',
-        beginAttempt(store, activity, id, Date.now()),
-      );
+    const params = beginAttempt(store, activity, id, Date.now());
+    if (isComplete(attempts?.get(id))) {
+      screens.replace('AttemptDone', params);
+    } else {
+      startGame({name: 'ActivityGame', params});
     }
   };
 
