@@ -145,7 +145,7 @@ describe('a class activity', () => {
 
   it('first offers the shared game that it would end', async () => {
     await openAsSam(SHARED_FOX);
-    await tap('Keep going');
+    await tap('Finish my puzzle');
     expect(boards('Fox', 2)).toHaveLength(2);
   });
 

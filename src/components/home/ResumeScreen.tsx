@@ -35,9 +35,11 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
   const {height} = useScreenSize();
   const profile = useProfile(profileId);
   const tangram = findTangram(game.tangramId);
+  const isAssigned = start.name === 'ActivityGame';
   const resume = {
-    icon: Play,
-    label: t('home.resume.keepGoing'),
+    label: t(
+      isAssigned ? 'adults.activity.finishPuzzle' : 'home.resume.keepGoing',
+    ),
     onPress: () =>
       game.activityId
         ? screens.replace('ActivityGame', {
@@ -47,14 +49,12 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
         : screens.replace('Game', {resumeFor: profileId, gameId: game.id}),
   };
   const startNew = {
-    icon: Shapes,
     label: t(`home.resume.${START_LABELS[start.name]}`),
     onPress: () =>
       others.length > 0
         ? screens.replace('Resume', {offered: others, start})
         : screens.dispatch(StackActions.replace(start.name, start.params)),
   };
-  const isAssigned = start.name === 'ActivityGame';
   const [main, other] = isAssigned ? [startNew, resume] : [resume, startNew];
   return (
     <Page
@@ -63,8 +63,8 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
       scene={profile?.scene}
       footer={
         <>
-          <Pill big tone="sun" {...main} />
-          <Pill {...other} />
+          <Pill big tone="sun" icon={Play} {...main} />
+          <Pill icon={Shapes} {...other} />
         </>
       }>
       {tangram && profile && (

@@ -3,8 +3,15 @@ import {linkTo} from '../../../../src/classroom/activityLink';
 import {FREE_PIN_TRIES} from '../../../../src/config/classroom';
 import {classListField, enterCode, sendLink, typePin} from '../classroom';
 import {button, choice, flip, shown} from '../device';
-import {earnPieces, openQuestion, solvePuzzle} from '../play';
+import {
+  earnPieces,
+  openQuestion,
+  panelOf,
+  solvePuzzle,
+  startFigure,
+} from '../play';
 import {createProfile} from '../profiles';
+import {startSplit} from '../together';
 import {QUICK} from './games';
 import {heading, LONG_NAME, tap, type Guide} from './guide';
 
@@ -94,6 +101,16 @@ export async function activity(guide: Guide): Promise<void> {
   await guide.stop('list', button(page, /^Multiplication/));
   await tap(page, /^Multiplication/);
   await guide.longStop('results', shown(page, LONG_NAME));
+
+  await tap(page, 'Back', 'Back', 'Back');
+  await startSplit(page, [LONG_NAME, 'Sam']);
+  await startFigure(page);
+  await earnPieces(panelOf(page, 'Sam'), 1);
+  await button(panelOf(page, LONG_NAME), 'Leave game').tap();
+  await tap(page, 'Finish later');
+  await sendLink(page, linkTo(code));
+  await tap(page, /^Sam/);
+  await guide.stop('a game waits', button(page, 'Start the activity'));
 
   await flip(page, classroomSwitch, 'offline');
   const empty = await guide.open({device: 'empty'});
