@@ -48,3 +48,13 @@ test.each([
     counted,
   );
 });
+
+test.each([
+  ['fr', 'game.summary.wrong', 'Erreur', 'Erreurs'],
+  ['es', 'game.summary.right', 'Acierto', 'Aciertos'],
+  ['es', 'adults.results.finished', 'Terminó', 'Terminaron'],
+  ['de', 'adults.week.questions', 'Aufgabe', 'Aufgaben'],
+])('in %s, %s agrees with the number above it', (language, key, one, two) => {
+  const {t} = createTranslator(language);
+  expect([1, 2].map(count => t(key, {count}))).toEqual([one, two]);
+});

@@ -61,7 +61,7 @@ export function AttemptDoneScreen({
                 }),
               },
               {
-                label: t('adults.activity.points'),
+                label: t('adults.activity.points', {count: attempt.score}),
                 value: String(attempt.score),
               },
             ]}

@@ -43,7 +43,10 @@ function Results({attempts}: ResultsProps): ReactElement {
     <>
       <Figures
         figures={[
-          {label: t('adults.results.finished'), value: String(finished)},
+          {
+            label: t('adults.results.finished', {count: finished}),
+            value: String(finished),
+          },
           {
             label: t('adults.results.underWay'),
             value: String(all.length - finished),

@@ -77,14 +77,14 @@ function Week({summaries, broad}: WeekProps): ReactElement {
           <Figures
             figures={[
               {
-                label: t('adults.week.practised'),
+                label: t('adults.week.practised', {count: practised.length}),
                 value: t('adults.share', {
                   part: practised.length,
                   whole: weeks.length,
                 }),
               },
               {
-                label: t('adults.week.questions'),
+                label: t('adults.week.questions', {count: total.answered}),
                 value: number.format(total.answered),
               },
               {label: t('adults.accuracy'), value: accuracy(total)},

@@ -102,13 +102,13 @@ export function ResultCard({
           icon={Check}
           color={COLORS.leaf}
           value={correct}
-          label={t('game.summary.right')}
+          label={t('game.summary.right', {count: correct})}
         />
         <Figure
           icon={Lightbulb}
           color={COLORS.amber}
           value={wrong}
-          label={t('game.summary.wrong')}
+          label={t('game.summary.wrong', {count: wrong})}
         />
         <Figure
           icon={Timer}
