@@ -35,6 +35,9 @@ interface GameTableProps {
   onDone(): void;
 }
 
+const TIGHT = {x: SPACE.sm, y: SPACE.xs, gap: SPACE.xs};
+const ROOMY = {x: SPACE.md, y: SPACE.md, gap: SPACE.sm};
+
 /** The game screen of any match: one player, or two who face each other. */
 export function GameTable({
   match,
@@ -45,8 +48,8 @@ export function GameTable({
   onDone,
 }: GameTableProps): ReactElement {
   const store = useAppStore();
-  const safePadding = useSafePadding();
-  const {tablet} = useScreenSize();
+  const {gap, ...margin} = useScreenSize().tablet ? ROOMY : TIGHT;
+  const safePadding = useSafePadding(margin);
   // Read once, so that a synced edit does not change a game under way.
   const [[near, far]] = useState(() =>
     match.profileIds.map(id =>
@@ -101,23 +104,15 @@ export function GameTable({
       ),
   );
   return (
-    <View style={[styles.fill, safePadding]}>
-      <View style={[styles.fill, tablet ? styles.roomy : styles.tight]}>
-        {farPanel}
-        {strip ?? (far && <View style={styles.divider} />)}
-        {nearPanel}
-      </View>
+    <View style={[styles.fill, safePadding, {gap}]}>
+      {farPanel}
+      {strip ?? (far && <View style={styles.divider} />)}
+      {nearPanel}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  tight: {
-    paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.xs,
-    gap: SPACE.xs,
-  },
-  roomy: {padding: SPACE.md, gap: SPACE.sm},
   divider: {height: 2, borderRadius: 1, backgroundColor: COLORS.glassEdge},
 });

@@ -44,7 +44,15 @@ export function PlayArea({
         <PlayerBar
           note={assignment?.progressLabel}
           timeToBuild={hasAllPieces && !toggled && !assignment}
-          toggle={toggled && <ViewToggle view={view} onShow={show} />}
+          toggle={
+            toggled && (
+              <ViewToggle
+                view={view}
+                hasAllPieces={hasAllPieces}
+                onShow={show}
+              />
+            )
+          }
           onLeave={onLeave}
         />
         <View style={deskHidden && styles.hidden}>

@@ -3,7 +3,6 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {PIECE_COUNT} from '../../config/limits';
 import {RETURN_TO_QUESTION_MS} from '../../config/timing';
 import {COLORS, RADIUS, SPACE} from '../../config/tokens';
 import type {PanelView} from '../../hooks/useToggledView';
@@ -68,14 +67,18 @@ function ViewTab({
 
 interface ViewToggleProps {
   view: PanelView;
+  hasAllPieces: boolean;
   onShow(view: PanelView): void;
 }
 
 /** Question or puzzle, for a half too small for both. It counts the pieces waiting. */
-export function ViewToggle({view, onShow}: ViewToggleProps): ReactElement {
+export function ViewToggle({
+  view,
+  hasAllPieces,
+  onShow,
+}: ViewToggleProps): ReactElement {
   const {t} = useTranslation();
-  const {placed, held} = usePieces();
-  const waiting = held.length;
+  const waiting = usePieces().held.length;
 
   // With the tray emptied there is nothing to do but earn the next piece.
   const waitingBefore = useRef(waiting);
@@ -101,9 +104,7 @@ export function ViewToggle({view, onShow}: ViewToggleProps): ReactElement {
         icon={Shapes}
         chosen={view === 'puzzle'}
         call={
-          placed.length + waiting === PIECE_COUNT && view === 'question'
-            ? t('game.allPieces')
-            : undefined
+          hasAllPieces && view === 'question' ? t('game.allPieces') : undefined
         }
         count={waiting}
         onPress={() => onShow('puzzle')}

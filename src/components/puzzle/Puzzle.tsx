@@ -35,18 +35,16 @@ export const Puzzle = memo(function PlayerPuzzle({
       onLayout={measure}
       style={styles.puzzle}>
       {box && (
-        <View style={StyleSheet.absoluteFill}>
-          <Tabletop
-            box={box}
-            tangram={game.tangram}
-            live={live}
-            placedCount={game.placed.length}
-            outlined={game.help !== 'silhouette'}
-            showDemo={showDemo}
-            onGive={onGive}
-            onTouching={onTouching}
-          />
-        </View>
+        <Tabletop
+          box={box}
+          tangram={game.tangram}
+          live={live}
+          placedCount={game.placed.length}
+          outlined={game.help !== 'silhouette'}
+          showDemo={showDemo}
+          onGive={onGive}
+          onTouching={onTouching}
+        />
       )}
     </View>
   );

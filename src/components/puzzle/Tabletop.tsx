@@ -71,7 +71,7 @@ export const Tabletop = memo(function LaidOut({
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={box}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Board
             tangram={tangram}
             layout={layout}

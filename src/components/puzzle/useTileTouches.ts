@@ -63,7 +63,9 @@ export function useTileTouches(
       const {id, start} = pressed;
       const travel = Math.hypot(touch.x - start.x, touch.y - start.y);
       const strayed = pressed.strayed || travel > PRESS_SLOP;
-      press.value = {...pressed, strayed};
+      if (strayed && !pressed.strayed) {
+        press.value = {...pressed, strayed};
+      }
       if (id !== undefined && (grip.value || travel > DRAG_START)) {
         if (!grip.value) {
           scheduleOnRN(report, {type: 'pickUp', id});
