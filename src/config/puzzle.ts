@@ -23,11 +23,14 @@ export const DRAG_LIFT = 44;
 /** A piece leaps to the finger quickly enough to feel held at once. */
 export const PICK_UP_MS = 110;
 
+/** A tile is at rest within a thousandth of the way that it came. */
+const TILE_SPRING = {mass: 1, energyThreshold: 1e-6};
+
 /** Slow enough for the eye to follow a new piece from the question to the tray. */
-export const ARRIVAL_SPRING = {duration: 520, dampingRatio: 0.75};
+export const ARRIVAL_SPRING = {...TILE_SPRING, stiffness: 425, damping: 31};
 
 /** One small overshoot, like a tile clicking home. */
-export const SETTLE_SPRING = {duration: 240, dampingRatio: 0.65};
+export const SETTLE_SPRING = {...TILE_SPRING, stiffness: 2000, damping: 58};
 
 export const DEPARTURE_MS = 380;
 export const SPARKLE_MS = 520;

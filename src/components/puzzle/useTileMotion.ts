@@ -102,7 +102,10 @@ export function useTileMotion(
         x.value = withSpring(restX, spring);
         y.value = withSpring(restY, spring);
         // Overshooting a small scale would turn the tile inside out.
-        scale.value = withSpring(restScale, {...spring, dampingRatio: 1});
+        scale.value = withSpring(restScale, {
+          ...spring,
+          overshootClamping: true,
+        });
         height.value = withTiming(restHeight, {duration: PICK_UP_MS});
       }
     });
