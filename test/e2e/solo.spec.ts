@@ -251,6 +251,25 @@ test('the scenery keeps moving behind a game, but less of it', async ({
   await expect.poll(moving).toBe(atHome);
 });
 
+test('a button squashes at once, and is at rest a quarter of a second after the lift', async ({
+  page,
+}) => {
+  await page.emulateMedia({reducedMotion: 'no-preference'});
+  await page.clock.install();
+  await launch(page);
+  await button(page, 'Settings').tap();
+  const sound = page.getByRole('switch').first();
+  const spot = await middleOf(sound);
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const finger = await touch(page, spot);
+  await expect(sound).toHaveCSS('transform', /^matrix\(0.94/);
+  await finger.lift();
+  await page.clock.runFor(80);
+  await expect(sound).toHaveCSS('transform', /^matrix\(1.0/);
+  await page.clock.runFor(170);
+  await expect(sound).toHaveCSS('transform', 'none');
+});
+
 test('time in the background is not answer time', async ({page}) => {
   const setVisibility = state =>
     page.evaluate(value => {
