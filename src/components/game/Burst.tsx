@@ -50,7 +50,7 @@ const Shards = memo(function ShardArt(): ReactElement {
   );
 });
 
-/** Confetti around its parent. It stays mounted, so playing it builds nothing new. */
+/** Confetti around its parent. It stays mounted, so playing it draws nothing new. */
 export function Burst({playing}: BurstProps): ReactElement {
   const progress = useSharedValue(1);
   useEffect(() => {
@@ -67,9 +67,7 @@ export function Burst({playing}: BurstProps): ReactElement {
     transform: [{scale: interpolate(progress.value, [0, 1], [0.6, 1.25])}],
   }));
   return (
-    <Animated.View
-      aria-hidden
-      style={[styles.burst, !playing && styles.hidden, flight]}>
+    <Animated.View aria-hidden style={[styles.burst, flight]}>
       <Shards />
     </Animated.View>
   );
@@ -85,5 +83,4 @@ const styles = StyleSheet.create({
     right: '10%',
     pointerEvents: 'none',
   },
-  hidden: {display: 'none'},
 });
