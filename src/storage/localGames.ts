@@ -11,6 +11,7 @@ import type {GameParticipant, GameRecord} from '../types/game';
 import type {Profile} from '../types/profile';
 import type {AppStore} from './appStore';
 import {present} from './batches';
+import {waitingGames} from './waitingGames';
 
 function profileOf(store: AppStore, id: string): Profile | undefined {
   return store.state.getState().profiles.find(profile => profile.id === id);
@@ -37,9 +38,11 @@ async function partnerSide(
   participant: GameParticipant,
 ): Promise<SavedSide | undefined> {
   const profile = profileOf(store, participant.profileId);
-  // One who had not answered yet has no record.
+  const waiting = await waitingGames(store, participant.profileId);
+  const isFree = waiting.every(other => other.game.mode === 'solo');
+  // One who had not answered yet has no record, and may have joined another game.
   const untouched: GameRecord | undefined =
-    game.mode === 'splitScreen'
+    game.mode === 'splitScreen' && isFree
       ? {
           game,
           participant,

@@ -4,8 +4,8 @@ import type {AppStore} from './appStore';
 import {present} from './batches';
 import {abandoned} from './play';
 
-/** What a player can go on with: a shared game first, then a solo puzzle. */
-export async function waitingGames(
+/** A shared game first, then a solo puzzle. */
+async function unfinishedGames(
   store: AppStore,
   profileId: string,
 ): Promise<GameRecord[]> {
@@ -14,9 +14,16 @@ export async function waitingGames(
     latest && latest.game.mode !== 'solo'
       ? await store.readWaitingSolo(profileId)
       : undefined;
-  return present([latest, beneath]).filter(({game}) =>
-    findTangram(game.tangramId),
-  );
+  return present([latest, beneath]);
+}
+
+/** What a player can go on with. */
+export async function waitingGames(
+  store: AppStore,
+  profileId: string,
+): Promise<GameRecord[]> {
+  const games = await unfinishedGames(store, profileId);
+  return games.filter(({game}) => findTangram(game.tangramId));
 }
 
 /** Makes a waiting game the one that resumes, by ending the game on top of it. */
@@ -25,7 +32,7 @@ export async function bringForward(
   profileId: string,
   gameId: string,
 ): Promise<void> {
-  const [latest, beneath] = await waitingGames(store, profileId);
+  const [latest, beneath] = await unfinishedGames(store, profileId);
   if (beneath?.game.id === gameId) {
     store.saveGame(abandoned(latest, new Date().toISOString()));
     // A read waits for the save, which shows the game beneath.

@@ -9,17 +9,18 @@ import {button, tap} from './player';
 
 beforeEach(() => jest.useFakeTimers());
 
-/** Stores games in which each of `names` has placed so many pieces. */
+/** Stores games in which each child `playing` has placed so many pieces. */
 const played =
   (...games) =>
   store => {
-    for (const {names, figure, placed} of games) {
+    for (const {names, figure, placed, playing = names} of games) {
       const at = new Date().toISOString();
       const ids = names.map(idOf);
       const game = {id: idOf(figure), tangramId: figure, startedAt: at};
       const match = localMatch(newLocalGame(store, ids, game), Date.now);
-      ids.forEach(id => fillBoard(match, id, placed));
-      ids.forEach(id => store.saveGame(recordOf(match.getState(), id, at)));
+      const active = playing.map(idOf);
+      active.forEach(id => fillBoard(match, id, placed));
+      active.forEach(id => store.saveGame(recordOf(match.getState(), id, at)));
     }
   };
 
@@ -31,7 +32,8 @@ const boards = (figure, placed) =>
   screen.queryAllByLabelText(
     new RegExp(`^Silhouette: ${figure}\\. ${placed} `),
   );
-const offerTo = name => screen.queryByText(`${name}, your puzzle is waiting`);
+const offerTo = (name, friend) =>
+  screen.queryByText(`${name}, your puzzle with ${friend} is waiting`);
 
 describe.each([
   ['the album', ['Sam', /^Stickers/, 'Rabbit, still to collect'], 'Rabbit'],
@@ -79,12 +81,33 @@ describe('a game with friends', () => {
     expect(button('Surprise me')).toBeOnTheScreen();
 
     await tap('Back', 'Mia', 'Leo', 'Pick a puzzle');
-    expect(offerTo('Sam')).toBeOnTheScreen();
+    expect(offerTo('Sam', 'Mia')).toBeOnTheScreen();
     await tap('New puzzle');
-    expect(offerTo('Leo')).toBeOnTheScreen();
+    expect(offerTo('Leo', 'Kim')).toBeOnTheScreen();
     await tap('New puzzle');
     expect(button('Surprise me')).toBeOnTheScreen();
   });
+
+  it.each([
+    ['with', 'nothing else', [], 2],
+    [
+      'without',
+      'another game',
+      [{names: ['Mia', 'Leo'], figure: 'rabbit', placed: 5}],
+      1,
+    ],
+  ])(
+    'goes on %s a partner who never answered and has %s waiting',
+    async (_, __, others, seats) => {
+      await launch({
+        names,
+        prepare: played({...SHARED_FOX, playing: ['Sam']}, ...others),
+      });
+      await split('Sam', 'Mia');
+      await tap('Keep going');
+      expect(boards('Fox', '.')).toHaveLength(seats);
+    },
+  );
 
   it('asks before a room is opened', async () => {
     await launch({names, prepare: played(SHARED_FOX)});
@@ -147,6 +170,28 @@ describe('a class activity', () => {
     await openAsSam(SHARED_FOX);
     await tap('Finish my puzzle');
     expect(boards('Fox', 2)).toHaveLength(2);
+  });
+
+  it('goes back from the offer to the list of names', async () => {
+    await openAsSam(SHARED_FOX);
+    await tap('Back', 'Mia');
+    expect(offerTo('Mia', 'Sam')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['an offer', [SHARED_FOX], 'Keep going'],
+    ['the picker', [], 'Surprise me'],
+  ])('closes %s that its link would cover', async (_, games, way) => {
+    const {openLink} = await launch({
+      names: ['Sam', 'Mia'],
+      prepare: played(...games),
+    });
+    await tap('Play solo', 'Sam');
+    expect(button(way)).toBeOnTheScreen();
+    await openLink('piecewise://activity/act-7');
+    await tap('Back');
+    expect(screen.queryByLabelText(way)).toBeNull();
+    expect(button('Sam')).toBeOnTheScreen();
   });
 
   it.each([

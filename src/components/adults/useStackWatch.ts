@@ -1,4 +1,7 @@
-import type {NavigationContainerRef} from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {codeInLink} from '../../classroom/activityLink';
 import {useGate} from '../../hooks/useAdultGate';
@@ -27,6 +30,12 @@ const GAME_ROUTES: string[] = [
   'Guest',
 ] satisfies (keyof Routes)[];
 
+/** These count on the games that were unfinished when they opened. */
+const STARTING_ROUTES: string[] = [
+  'Resume',
+  'Picker',
+] satisfies (keyof Routes)[];
+
 interface StackWatch {
   /** Call when the stack is ready, and each time it changes. */
   onStackChange(): void;
@@ -53,6 +62,16 @@ export function useStackWatch(
     if (code && !isPlaying()) {
       waitingCode.current = undefined;
       setHasNews(false);
+      stack.dispatch(state => {
+        const routes = state.routes.filter(
+          ({name}) => !STARTING_ROUTES.includes(name),
+        );
+        return CommonActions.reset({
+          ...state,
+          routes,
+          index: routes.length - 1,
+        });
+      });
       // On top of the stack, where it costs a half-filled form nothing.
       stack.navigate('Activity', {code});
     }

@@ -1,22 +1,16 @@
 import {StackActions} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Shapes from 'lucide-react-native/icons/shapes';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {findTangram} from '../../config/catalogue';
 import {useProfile} from '../../hooks/useAppStore';
-import {useScreenSize} from '../../hooks/useScreenSize';
-import {Card} from '../common/Card';
+import {useBackButton} from '../../hooks/useBackButton';
 import {Pill} from '../common/Pill';
-import {Words} from '../common/Words';
 import {useScreens, type ScreenProps} from '../layout/navigation';
 import {Page} from '../layout/Page';
-import {FigureArt} from '../puzzle/FigureArt';
 import type {GameStart} from './useStartGame';
-
-/** The height that the rest of the page takes, at the largest text size. */
-const WORDS_AND_BUTTONS = 490;
+import {WaitingCard} from './WaitingCard';
 
 const START_LABELS = {
   Picker: 'newPuzzle',
@@ -28,15 +22,21 @@ const START_LABELS = {
 
 export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
   const {offered, start} = route.params;
-  const [{game, participant, placed}, ...others] = offered;
-  const {profileId} = participant;
+  const [record, ...others] = offered;
+  const {game} = record;
+  const {profileId} = record.participant;
   const {t} = useTranslation();
   const screens = useScreens();
-  const {height} = useScreenSize();
   const profile = useProfile(profileId);
-  const tangram = findTangram(game.tangramId);
   const isAssigned = start.name === 'ActivityGame';
+  // The offer has taken the place of the activity's list of names.
+  const goBack = (): void =>
+    isAssigned
+      ? screens.replace('Activity', {code: start.params.activityId})
+      : screens.goBack();
+  useBackButton(goBack);
   const resume = {
+    icon: Play,
     label: t(
       isAssigned ? 'adults.activity.finishPuzzle' : 'home.resume.keepGoing',
     ),
@@ -49,6 +49,7 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
         : screens.replace('Game', {resumeFor: profileId, gameId: game.id}),
   };
   const startNew = {
+    icon: isAssigned ? Ticket : Shapes,
     label: t(`home.resume.${START_LABELS[start.name]}`),
     onPress: () =>
       others.length > 0
@@ -59,40 +60,24 @@ export function ResumeScreen({route}: ScreenProps<'Resume'>): ReactElement {
   return (
     <Page
       narrow
-      title={t('home.resume.title')}
+      title={t(isAssigned ? 'home.resume.beforeActivity' : 'home.resume.title')}
+      onBack={goBack}
       scene={profile?.scene}
       footer={
         <>
-          <Pill big tone="sun" icon={Play} {...main} />
-          <Pill icon={Shapes} {...other} />
+          <Pill big tone="sun" {...main} />
+          <Pill {...other} />
         </>
       }>
-      {tangram && profile && (
-        <Card paper style={styles.card}>
-          <Words variant="heading" centered>
-            {t('home.resume.waiting', {name: profile.name})}
-          </Words>
-          <FigureArt
-            placements={tangram.targets}
-            look="silhouette"
-            filled={placed}
-            size={Math.max(
-              96,
-              Math.min(height * 0.34, height - WORDS_AND_BUTTONS),
-            )}
-          />
-          <Words variant="strong" centered>
-            {t('home.resume.placed', {placed: placed.length})}
-          </Words>
-          <Words variant="caption" soft centered>
-            {t(isAssigned ? 'home.resume.ifActivity' : 'home.resume.ifNew')}
-          </Words>
-        </Card>
+      {profile && (
+        <WaitingCard
+          record={record}
+          name={profile.name}
+          warning={t(
+            isAssigned ? 'home.resume.ifActivity' : 'home.resume.ifNew',
+          )}
+        />
       )}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {alignItems: 'center', marginVertical: 'auto'},
-});
