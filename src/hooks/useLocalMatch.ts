@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {localMatch, type Match} from '../game';
+import {localMatch, type GameState, type Match} from '../game';
 import type {AppStore} from '../storage';
 import {newLocalGame, savedLocalGame} from '../storage/localGames';
 import {bringForward} from '../storage/waitingGames';
@@ -11,22 +11,27 @@ export type LocalGameRequest =
   | {profileIds: string[]; tangramId: string; activityId?: string}
   | {resumeFor: string; gameId: string};
 
+async function gameFor(
+  store: AppStore,
+  request: LocalGameRequest,
+): Promise<GameState | undefined> {
+  if ('resumeFor' in request) {
+    await bringForward(store, request.resumeFor, request.gameId);
+    return savedLocalGame(store, request.resumeFor);
+  }
+  return newLocalGame(store, request.profileIds, {
+    id: newId(),
+    tangramId: request.tangramId,
+    activityId: request.activityId,
+    startedAt: new Date().toISOString(),
+  });
+}
+
 async function openMatch(
   store: AppStore,
   request: LocalGameRequest,
 ): Promise<Match | undefined> {
-  if ('resumeFor' in request) {
-    await bringForward(store, request.resumeFor, request.gameId);
-  }
-  const state =
-    'resumeFor' in request
-      ? await savedLocalGame(store, request.resumeFor)
-      : newLocalGame(store, request.profileIds, {
-          id: newId(),
-          tangramId: request.tangramId,
-          activityId: request.activityId,
-          startedAt: new Date().toISOString(),
-        });
+  const state = await gameFor(store, request);
   if (!state) {
     return undefined;
   }

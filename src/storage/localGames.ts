@@ -31,30 +31,39 @@ export function newLocalGame(
   return seats.length > 0 ? startGame({...game, mode, seats}) : undefined;
 }
 
-/** The side of someone who shared the device, if it can still be played. */
-async function partnerSide(
+/** For a partner who had not answered yet, unless they have joined another game. */
+async function untouchedRecord(
   store: AppStore,
   {game, updatedAt}: GameRecord,
   participant: GameParticipant,
+): Promise<GameRecord | undefined> {
+  if (game.mode !== 'splitScreen') {
+    return undefined;
+  }
+  const waiting = await waitingGames(store, participant.profileId);
+  return waiting.every(other => other.game.mode === 'solo')
+    ? {
+        game,
+        participant,
+        placed: [],
+        held: [],
+        transfers: [],
+        others: [],
+        updatedAt,
+      }
+    : undefined;
+}
+
+/** The side of someone who shared the device, if it can still be played. */
+async function partnerSide(
+  store: AppStore,
+  resumed: GameRecord,
+  participant: GameParticipant,
 ): Promise<SavedSide | undefined> {
   const profile = profileOf(store, participant.profileId);
-  const waiting = await waitingGames(store, participant.profileId);
-  const isFree = waiting.every(other => other.game.mode === 'solo');
-  // One who had not answered yet has no record, and may have joined another game.
-  const untouched: GameRecord | undefined =
-    game.mode === 'splitScreen' && isFree
-      ? {
-          game,
-          participant,
-          placed: [],
-          held: [],
-          transfers: [],
-          others: [],
-          updatedAt,
-        }
-      : undefined;
-  const played = await store.readGame(participant.profileId, game.id);
-  const record = played?.record ?? untouched;
+  const played = await store.readGame(participant.profileId, resumed.game.id);
+  const record =
+    played?.record ?? (await untouchedRecord(store, resumed, participant));
   return profile && record?.game.state === 'playing'
     ? {profile, record}
     : undefined;

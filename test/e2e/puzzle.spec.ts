@@ -1,6 +1,6 @@
-import {DEMO_MS} from '../../src/config/puzzle';
 import AxeBuilder from '@axe-core/playwright';
 import {CATEGORY_IDS, TANGRAMS_BY_CATEGORY} from '../../src/config/catalogue';
+import {DEMO_MS} from '../../src/config/puzzle';
 import {
   arrangementsOf,
   centroidOf,

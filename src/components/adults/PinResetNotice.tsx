@@ -33,8 +33,13 @@ function Reset({lapsesAt}: ResetProps): ReactElement {
   );
 }
 
+/** When the PIN lapses, if someone has asked for it to be reset. */
+export function usePinLapse(): number | undefined {
+  return useGateState(state => state.pin?.lapsesAt);
+}
+
 /** Shown on Home, so that a child cannot clear the PIN unnoticed. */
 export function PinResetNotice(): ReactNode {
-  const lapsesAt = useGateState(state => state.pin?.lapsesAt);
+  const lapsesAt = usePinLapse();
   return lapsesAt !== undefined && <Reset lapsesAt={lapsesAt} />;
 }

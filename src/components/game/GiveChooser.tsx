@@ -13,7 +13,7 @@ import {Springy} from '../common/Springy';
 import {useTone} from '../common/tones';
 import {Words} from '../common/Words';
 import {Portrait} from '../profile/Portrait';
-import {FigureArt} from '../puzzle/FigureArt';
+import {PieceArt} from '../puzzle/PieceArt';
 import {useSide} from './side';
 
 interface GiveChooserProps {
@@ -46,11 +46,7 @@ export function GiveChooser({
     <View style={[StyleSheet.absoluteFill, styles.cover]}>
       <Card paper role="group" aria-label={title} style={styles.card}>
         <View style={styles.heading}>
-          <FigureArt
-            placements={[{piece, x: 0, y: 0, rotation: 0, flipped: false}]}
-            look="colour"
-            size={36}
-          />
+          <PieceArt piece={piece} size={36} />
           <Words variant="heading" style={styles.fill}>
             {title}
           </Words>

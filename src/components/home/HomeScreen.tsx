@@ -5,14 +5,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {SPACE} from '../../config/tokens';
-import {useAdultGate, useGateState} from '../../hooks/useAdultGate';
+import {useAdultGate} from '../../hooks/useAdultGate';
 import {useStored} from '../../hooks/useAppStore';
 import {useProfilesByName} from '../../hooks/useProfilesByName';
 import {useSafePadding} from '../../hooks/useSafePadding';
 import {useScene} from '../../hooks/useScene';
 import {useScreenSize} from '../../hooks/useScreenSize';
-import {PinResetNotice} from '../adults/PinResetNotice';
-import {SaveTroubleNotice} from '../backup/SaveTroubleNotice';
+import {PinResetNotice, usePinLapse} from '../adults/PinResetNotice';
+import {hasSaveTrouble, SaveTroubleNotice} from '../backup/SaveTroubleNotice';
 import {EmptyState} from '../common/EmptyState';
 import {Pill} from '../common/Pill';
 import {RoundButton} from '../common/RoundButton';
@@ -32,10 +32,8 @@ export function HomeScreen(): ReactElement {
   const profiles = useProfilesByName();
   const {tablet, landscape} = useScreenSize();
   const safePadding = useSafePadding();
-  const troubled = useStored(
-    ({trouble}) => trouble.failing || trouble.setAside > 0,
-  );
-  const resetting = useGateState(({pin}) => pin?.lapsesAt !== undefined);
+  const troubled = useStored(({trouble}) => hasSaveTrouble(trouble));
+  const resetting = usePinLapse() !== undefined;
   useScene();
 
   const beside = tablet && landscape && profiles.length > 0;

@@ -9,11 +9,10 @@ import type {GameRecord} from '../../types/game';
 import {Card} from '../common/Card';
 import {Words} from '../common/Words';
 import {FigureArt} from '../puzzle/FigureArt';
+import {PieceArt} from '../puzzle/PieceArt';
 
 /** The height that the rest of the page takes, at the largest text size. */
 const WORDS_AND_BUTTONS = 510;
-
-const UNTURNED = {x: 0, y: 0, rotation: 0, flipped: false};
 
 interface WaitingCardProps {
   record: GameRecord;
@@ -53,12 +52,7 @@ export function WaitingCard({
           })}
           style={styles.tray}>
           {held.map(({id, piece}) => (
-            <FigureArt
-              key={id}
-              placements={[{piece, ...UNTURNED}]}
-              look="colour"
-              size={24}
-            />
+            <PieceArt key={id} piece={piece} size={24} />
           ))}
         </View>
       )}
